@@ -1,0 +1,183 @@
+import { createSlice, isAnyOf } from "@reduxjs/toolkit";
+
+import env from "@/env";
+import { createRequestQueue } from "@/utils/createRequestQueue";
+import { MINUTE_MS } from "@/utils/localTime";
+
+import { connectivityChanged } from "./networkReducer";
+import { devicePlaceMoved, placeDeleted, selectPlaceById } from "./placesReducer";
+
+export const MAX_CONCURRENT_PLACE_COUNT = 3;
+export const RETRY_DELAY_MS = 5 * MINUTE_MS;
+
+const EMPTY_CACHE = {
+    timeZone: null,
+    gridId: null,
+    forecastUrl: null,
+    hourlyUrl: null,
+    stationsUrl: null,
+    pointFetchedAt: null,
+    current: null,
+    periods: [],
+    hourlyPop: [],
+    sun: null,
+    sunFetchedDate: null
+};
+const PART_NAMES = ["current", "periods", "hourlyPop"];
+
+const isPartMissing = (part) => part === null || part.length === 0;
+
+const isCachePartial = (cache) =>
+    cache.isCovered && PART_NAMES.some((name) => isPartMissing(cache[name]));
+
+const slice = createSlice({
+    name: "weather",
+    // Both map a Place id: to its PlaceCache, and to { status, failedAt } of its request.
+    initialState: { caches: {}, requests: {} },
+    reducers: {
+        weatherRestored(state, { payload: caches }) {
+            state.caches = caches;
+        },
+        weatherRequested(state, { payload: placeId }) {
+            state.requests[placeId] = { status: "pending" };
+        },
+        weatherReceived(state, { payload: { place, weather, time } }) {
+            const previous = state.caches[place.id];
+            const cache = {
+                ...EMPTY_CACHE,
+                ...weather,
+                placeId: place.id,
+                lat: place.lat,
+                lon: place.lon,
+                fetchedAt: time
+            };
+
+            if (isCachePartial(cache)) {
+                state.requests[place.id] = { status: "failed", failedAt: time };
+                for (const name of PART_NAMES) {
+                    if (!previous || isPartMissing(previous[name])) continue;
+                    if (!isPartMissing(cache[name])) continue;
+                    cache[name] = previous[name];
+                    // "Last updated" names the oldest part that is shown.
+                    cache.fetchedAt = previous.fetchedAt;
+                }
+            } else {
+                delete state.requests[place.id];
+            }
+            cache.sun = previous?.sun ?? null;
+            cache.sunFetchedDate = previous?.sunFetchedDate ?? null;
+            state.caches[place.id] = cache;
+        },
+        weatherFailed(state, { payload: { placeId, time } }) {
+            state.requests[placeId] = { status: "failed", failedAt: time };
+        },
+        sunTimesComputed(state, { payload: { placeId, sun, localDate } }) {
+            const cache = state.caches[placeId];
+            if (!cache) return;
+            cache.sun = sun;
+            cache.sunFetchedDate = localDate;
+        }
+    },
+    extraReducers: (builder) =>
+        builder
+            // A request that failed with the old connection needs no retry delay.
+            .addCase(connectivityChanged, (state) => {
+                Object.values(state.requests).forEach(
+                    (request) => delete request.failedAt
+                );
+            })
+            .addMatcher(isAnyOf(placeDeleted, devicePlaceMoved), (state, { payload }) => {
+                const placeId = payload.id ?? payload;
+                delete state.caches[placeId];
+                delete state.requests[placeId];
+            })
+});
+
+export const { sunTimesComputed, weatherRestored } = slice.actions;
+const { weatherFailed, weatherReceived, weatherRequested } = slice.actions;
+
+const hasSameCoordinates = (first, second) =>
+    first?.lat === second?.lat && first?.lon === second?.lon;
+
+/** Returns the PlaceCache, or null when there is none for the Place's coordinates. */
+export const selectWeather = (state, placeId) => {
+    const cache = state.weather.caches[placeId];
+    return cache && hasSameCoordinates(cache, selectPlaceById(state, placeId))
+        ? cache
+        : null;
+};
+
+/** Returns "pending", "failed" (also after a partial answer) or "idle". */
+export const selectRequestStatus = (state, placeId) =>
+    state.weather.requests[placeId]?.status ?? "idle";
+
+// A time in the future means that the device clock has changed.
+const isRecent = (time, maxAgeMs) => {
+    const ageMs = Date.now() - Date.parse(time);
+    return ageMs >= 0 && ageMs < maxAgeMs;
+};
+
+const isRefreshDue = (state, placeId) => {
+    const request = state.weather.requests[placeId];
+    if (request) return !isRecent(request.failedAt, RETRY_DELAY_MS);
+
+    const cache = selectWeather(state, placeId);
+    return (
+        !cache ||
+        isCachePartial(cache) ||
+        !isRecent(cache.fetchedAt, env.FORECAST_MAX_AGE_MS)
+    );
+};
+
+const requestQueues = new WeakMap();
+
+const getRequestQueue = (services) => {
+    if (!requestQueues.has(services)) {
+        requestQueues.set(services, createRequestQueue(MAX_CONCURRENT_PLACE_COUNT));
+    }
+    return requestQueues.get(services);
+};
+
+const loadWeather = (place) => async (dispatch, getState, services) => {
+    const isPlaceUnchanged = () =>
+        hasSameCoordinates(place, selectPlaceById(getState(), place.id));
+    if (!isPlaceUnchanged()) return;
+
+    const weather = await services.weatherService
+        .fetchWeather({
+            lat: place.lat,
+            lon: place.lon,
+            cachedPoint: selectWeather(getState(), place.id) ?? undefined
+        })
+        .catch(() => null);
+    if (!isPlaceUnchanged()) return;
+
+    const time = new Date(Date.now()).toISOString();
+    dispatch(
+        weather
+            ? weatherReceived({ place, weather, time })
+            : weatherFailed({ placeId: place.id, time })
+    );
+};
+
+/**
+ * Loads a Place's weather when its cache has expired, or with `isForced`. With
+ * `isUrgent` the request does not wait behind those of other Places. Never rejects.
+ */
+export const refreshWeather =
+    ({ placeId, isForced = false, isUrgent = false }) =>
+    async (dispatch, getState, services) => {
+        const state = getState();
+        const place = selectPlaceById(state, placeId);
+        if (!place || !state.network.isOnline) return;
+        if (!isForced && !isRefreshDue(state, placeId)) return;
+
+        dispatch(weatherRequested(placeId));
+        await getRequestQueue(services).enqueue({
+            key: [placeId, place.lat, place.lon].join(),
+            task: () => dispatch(loadWeather(place)),
+            isUrgent
+        });
+    };
+
+export default slice.reducer;
