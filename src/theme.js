@@ -24,7 +24,8 @@ export const colors = {
     scrim: "rgba(0, 0, 0, 0.82)",
     scrimMiddle: "rgba(0, 0, 0, 0.68)",
     scrimEnd: "rgba(0, 0, 0, 0)",
-    tabBar: "#05070a"
+    backdrop: "rgba(0, 0, 0, 0.4)",
+    tabBar: "rgba(5, 7, 10, 0.72)"
 };
 
 export const mapColors = {
@@ -76,3 +77,7 @@ export const radii = { control: 12, card: 16, sheet: 24, pill: 999 };
 export const TOUCH_TARGET_SIZE = 44;
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.4;
+export const TAB_BAR_HEIGHT = 54;
+
+// Text over the globe grows less than other text, so that the imagery stays in view.
+export const MAX_OVERLAY_FONT_SCALE = 1.4;

@@ -26,6 +26,7 @@ const componentProject = {
     preset: "jest-expo",
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/setUpComponentTests.js"],
     transform: {
         "\\.mjs$": "babel-jest",
         "\\.(pbf|pmtiles)$": "jest-expo/src/preset/assetFileTransformer.js"

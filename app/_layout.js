@@ -1,0 +1,2 @@
+export { default as ErrorBoundary } from "@/components/Navigation/ErrorScreen";
+export { default } from "@/components/Navigation/RootLayout";

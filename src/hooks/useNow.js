@@ -1,0 +1,21 @@
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
+
+/** Returns the time in milliseconds, updated every `intervalMs` and on foreground. */
+const useNow = (intervalMs) => {
+    const [now, setNow] = useState(Date.now);
+
+    useEffect(() => {
+        const updateNow = () => setNow(Date.now());
+        const timer = setInterval(updateNow, intervalMs);
+        const subscription = AppState.addEventListener("change", updateNow);
+        return () => {
+            clearInterval(timer);
+            subscription.remove();
+        };
+    }, [intervalMs]);
+
+    return now;
+};
+
+export default useNow;

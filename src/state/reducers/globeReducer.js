@@ -1,0 +1,88 @@
+import { createSelector, createSlice } from "@reduxjs/toolkit";
+
+import { wrapLongitude } from "@/utils/geometry/longitude";
+import { LAYERS, getFullDiskLayer } from "@/utils/layers";
+import { getSatelliteForLongitude } from "@/utils/satelliteChoice";
+
+import { settingsRestored } from "./settingsReducer";
+
+export const DEFAULT_VIEWPORT = { lat: 37, lon: -96, zoom: 2.2, bearing: 0, pitch: 0 };
+
+const chooseSatellite = (state) =>
+    LAYERS[state.layer].satellite ??
+    state.satelliteOverride ??
+    getSatelliteForLongitude(state.viewport.lon);
+
+const slice = createSlice({
+    name: "globe",
+    initialState: {
+        layer: "conus",
+        satellite: "east",
+        satelliteOverride: null,
+        viewport: DEFAULT_VIEWPORT,
+        mapSize: null,
+        cameraRequest: null,
+        hasUserMovedCamera: false,
+        baseMap: null
+    },
+    reducers: {
+        layerSelected(state, { payload: { layer, satellite } }) {
+            state.layer = layer;
+            state.satelliteOverride = LAYERS[layer].satellite ?? state.satelliteOverride;
+            state.satellite = satellite ?? chooseSatellite(state);
+        },
+        /** The payload is "east", "west", or null to follow the camera. */
+        satelliteOverridden(state, { payload: satelliteOverride }) {
+            state.satelliteOverride = satelliteOverride;
+            state.satellite =
+                satelliteOverride ?? getSatelliteForLongitude(state.viewport.lon);
+            if (LAYERS[state.layer].satellite)
+                state.layer = getFullDiskLayer(state.satellite);
+        },
+        cameraRequested(state, { payload }) {
+            state.cameraRequest = { isAnimated: true, ...payload };
+        },
+        cameraRequestApplied(state) {
+            state.cameraRequest = null;
+        },
+        cameraGestureStarted(state) {
+            state.hasUserMovedCamera = true;
+        },
+        cameraStopped(state, { payload: { lat, lon, zoom, bearing } }) {
+            state.viewport = { lat, lon: wrapLongitude(lon), zoom, bearing, pitch: 0 };
+            if (state.layer === "conus") state.satellite = chooseSatellite(state);
+        },
+        /** The payload is `{ width, height, pixelRatio }`, with sizes in dp. */
+        mapResized(state, { payload }) {
+            state.mapSize = payload;
+        },
+        baseMapInstalled(state, { payload }) {
+            state.baseMap = payload;
+        }
+    },
+    extraReducers: (builder) => {
+        builder.addCase(settingsRestored, (state, { payload: { defaultLayer } }) => {
+            state.layer = defaultLayer;
+            state.satellite = chooseSatellite(state);
+        });
+    }
+});
+
+export const {
+    layerSelected,
+    satelliteOverridden,
+    cameraRequested,
+    cameraRequestApplied,
+    cameraGestureStarted,
+    cameraStopped,
+    mapResized,
+    baseMapInstalled
+} = slice.actions;
+
+/** The viewport with the map's size, or null before the first layout. */
+export const selectView = createSelector(
+    [(state) => state.globe.viewport, (state) => state.globe.mapSize],
+    (viewport, mapSize) => mapSize && { ...viewport, ...mapSize }
+);
+
+export default slice.reducer;

@@ -1,0 +1,30 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import Toast from "@/components/Common/Toast";
+import { noticeShown } from "@/state/reducers/noticesReducer";
+import { settingsChanged } from "@/state/reducers/settingsReducer";
+
+import { renderWithStore } from "../../support/renderWithStore";
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test("the action button dispatches the notice's action", () => {
+    const action = settingsChanged({ tempUnit: "C" });
+    const { store } = renderWithStore(<Toast />, {
+        actions: [noticeShown({ message: "Changed", actionLabel: "Undo", action })]
+    });
+
+    fireEvent.press(screen.getByRole("button", { name: "Undo" }));
+
+    expect(store.getState().settings.tempUnit).toBe("C");
+});
+
+test("a notice is dismissed after its display duration", () => {
+    renderWithStore(<Toast />, { actions: [noticeShown({ message: "Changed" })] });
+    expect(screen.getByText("Changed")).toBeOnTheScreen();
+
+    act(() => jest.advanceTimersByTime(7000));
+
+    expect(screen.queryByText("Changed")).toBeNull();
+});
