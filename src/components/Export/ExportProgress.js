@@ -1,0 +1,73 @@
+import { StyleSheet, View } from "react-native";
+import { useDispatch } from "react-redux";
+
+import AppText from "@/components/Common/AppText";
+import Button from "@/components/Common/Button";
+import Card from "@/components/Common/Card";
+import KeepAwake from "@/components/Common/KeepAwake";
+import ProgressBar from "@/components/Common/ProgressBar";
+import { cancelExport } from "@/state/thunks/exportThunks";
+import { spacing } from "@/theme";
+
+import ExportFootnote from "./ExportFootnote";
+import ExportStep from "./ExportStep";
+import VideoSummary from "./VideoSummary";
+
+const STEPS = [
+    { label: "Downloading full-resolution frames", stages: ["downloading"] },
+    { label: "Rendering your view", stages: ["capturing", "composing"] },
+    { label: "Making the video", stages: ["encoding"] }
+];
+
+const getStepStatus = (index, currentIndex) => {
+    if (index === currentIndex) return "current";
+    return index < currentIndex ? "done" : "pending";
+};
+
+const ExportProgress = ({ job }) => {
+    const dispatch = useDispatch();
+    const currentIndex = STEPS.findIndex(({ stages }) => stages.includes(job.stage));
+
+    return (
+        <View style={styles.container}>
+            <KeepAwake />
+            <VideoSummary {...job} frameCount={job.frameTimes.length} />
+            <Card style={styles.container}>
+                <View style={styles.progressRow}>
+                    <View style={styles.progressBar}>
+                        <ProgressBar progress={job.progress} label="Video progress" />
+                    </View>
+                    <AppText aria-hidden variant="label" style={styles.percentage}>
+                        {Math.round(job.progress * 100)}%
+                    </AppText>
+                </View>
+                {STEPS.map(({ label }, index) => (
+                    <ExportStep
+                        key={label}
+                        label={label}
+                        status={getStepStatus(index, currentIndex)}
+                    />
+                ))}
+            </Card>
+            <Button
+                label="Cancel"
+                variant="secondary"
+                onPress={() => dispatch(cancelExport())}
+            />
+            <ExportFootnote>
+                {job.isSizeReduced
+                    ? "Trying a smaller size that this phone can encode"
+                    : "Keep Skyspool open until the video is ready"}
+            </ExportFootnote>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    container: { gap: spacing.medium },
+    progressRow: { flexDirection: "row", alignItems: "center", gap: spacing.small },
+    progressBar: { flex: 1 },
+    percentage: { minWidth: 40, textAlign: "right" }
+});
+
+export default ExportProgress;

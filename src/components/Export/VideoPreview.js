@@ -1,0 +1,68 @@
+import { Image, StyleSheet, View } from "react-native";
+
+import AppText from "@/components/Common/AppText";
+import Card from "@/components/Common/Card";
+import { getDurationSeconds } from "@/services/export/videoFormat";
+import { colors, radii, spacing } from "@/theme";
+
+import { formatByteCount, formatSeconds } from "./exportText";
+
+const POSTER_WIDTH = 104;
+
+const VideoPreview = ({ job }) => {
+    const { fps, repeatCount, widthPx, heightPx } = job;
+    const frameCount = job.frameTimes.length;
+    const seconds = formatSeconds(getDurationSeconds({ frameCount, fps, repeatCount }));
+    const repeatText = repeatCount > 1 ? `, ${repeatCount} times` : "";
+    const details = [
+        {
+            value: `${seconds} s`,
+            label: `${frameCount} frames at ${fps} fps${repeatText}`
+        },
+        {
+            value: `${widthPx} × ${heightPx}`,
+            label: job.isSizeReduced ? "Reduced for this phone" : "Full resolution"
+        },
+        { value: formatByteCount(job.byteCount), label: "MP4 video" }
+    ];
+
+    return (
+        <Card style={styles.card}>
+            <Image
+                alt="First frame of the video"
+                aria-label="First frame of the video"
+                source={{ uri: job.posterUri }}
+                style={[styles.poster, { aspectRatio: widthPx / heightPx }]}
+            />
+            <View style={styles.details}>
+                {details.map(({ value, label }) => (
+                    <View key={label} accessible>
+                        <AppText variant="sheetTitle" maxFontSizeMultiplier={1.3}>
+                            {value}
+                        </AppText>
+                        <AppText variant="secondary" color="secondaryText">
+                            {label}
+                        </AppText>
+                    </View>
+                ))}
+            </View>
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    card: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.gutter,
+        padding: spacing.medium
+    },
+    poster: {
+        width: POSTER_WIDTH,
+        borderRadius: radii.control,
+        backgroundColor: colors.space
+    },
+    details: { flex: 1, gap: spacing.gutter }
+});
+
+export default VideoPreview;
