@@ -31,7 +31,7 @@ const assertSourcesCanBeDrawn = (glMap, style) => {
     }
 };
 
-const renderPng = async ({ style, camera, width, height }) => {
+const renderPngDataUrl = async ({ style, camera, width, height }) => {
     const container = createContainer(width, height);
     let glMap = null;
     try {
@@ -48,40 +48,47 @@ const renderPng = async ({ style, camera, width, height }) => {
             glMap.once("idle", resolve);
         });
         assertSourcesCanBeDrawn(glMap, style);
-        const blob = await new Promise((resolve) => glMap.getCanvas().toBlob(resolve));
-        return new Uint8Array(await blob.arrayBuffer());
+        return glMap.getCanvas().toDataURL("image/png");
     } finally {
         glMap?.remove();
         container.remove();
     }
 };
 
-/**
- * The stand-in for StaticMapImageManager. With `platform: "ios"` it resolves with a bare
- * path in the document directory, and otherwise with a file URL in the cache.
- */
+// iOS returns a bare path in the document directory, Android a file URL in the cache.
+const writeSnapshotFile = async ({ fileSystem, platform, dataUrl }) => {
+    const isIos = platform === "ios";
+    const directory = isIos ? fileSystem.documentDirectory : fileSystem.cacheDirectory;
+    const uri = `${directory}/snapshot-${crypto.randomUUID()}.png`;
+    const response = await fetch(dataUrl);
+    await fileSystem.writeBytes(uri, new Uint8Array(await response.arrayBuffer()));
+    return isIos ? uri.replace("file://", "") : uri;
+};
+
+/** The stand-in for StaticMapImageManager, with center-based cameras only. */
 export const createSnapshotManager = ({ fileSystem, platform }) => {
+    let isStalled = false;
+
     const createImage = async (options) => {
+        if (isStalled) return new Promise(() => {});
         const { mapStyle, center, zoom = 0, bearing = 0, output } = options;
-        if (output !== "file" || !center) {
-            throw new Error('The snapshot stand-in needs center and output "file"');
-        }
         const style = typeof mapStyle === "string" ? JSON.parse(mapStyle) : mapStyle;
         assertSnapshotOptions({ style, zoom, bearing });
 
         const width = Math.trunc(options.width);
         const height = Math.trunc(options.height);
         const camera = { ...clampSnapshotCamera({ center, zoom, height }), bearing };
-        const bytes = await renderPng({ style, camera, width, height });
-
-        const isIos = platform === "ios";
-        const directory = isIos
-            ? fileSystem.documentDirectory
-            : fileSystem.cacheDirectory;
-        const uri = `${directory}/snapshot-${crypto.randomUUID()}.png`;
-        await fileSystem.writeBytes(uri, bytes);
-        return isIos ? uri.replace("file://", "") : uri;
+        const dataUrl = await renderPngDataUrl({ style, camera, width, height });
+        return output === "base64"
+            ? dataUrl
+            : writeSnapshotFile({ fileSystem, platform, dataUrl });
     };
 
-    return { createImage };
+    return {
+        createImage,
+        /** A stalled call never settles, which is how a snapshot fails on Android. */
+        setIsStalled: (value) => {
+            isStalled = value;
+        }
+    };
 };

@@ -48,6 +48,12 @@ export const openContext = async (contextOptions) => {
         const { message, stack } = webError.error();
         errors.push(stack?.includes(message) ? stack : message);
     });
+    // React only logs an error that an error boundary has caught.
+    context.on("console", (message) => {
+        const isLoggedError =
+            message.type() === "error" && /\w*Error: /.test(message.text());
+        if (isLoggedError) errors.push(message.text());
+    });
     context.on("request", (request) => {
         if (isExternalUrl(request.url())) errors.push(`Blocked ${request.url()}`);
     });
