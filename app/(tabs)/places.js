@@ -1,0 +1,5 @@
+import PlacesScreen from "@/components/Places/PlacesScreen";
+
+const PlacesRoute = () => <PlacesScreen />;
+
+export default PlacesRoute;

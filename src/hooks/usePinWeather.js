@@ -1,0 +1,34 @@
+import { useIsFocused } from "expo-router";
+import { useEffect } from "react";
+import { shallowEqual, useDispatch, useSelector } from "react-redux";
+
+import { selectPlacesInView } from "@/state/selectors/pinSelectors";
+import { refreshPlacesInSeries } from "@/state/thunks/placeWeatherThunks";
+import { MINUTE_MS } from "@/utils/localTime";
+
+import useIsForeground from "./useIsForeground";
+
+/** Keeps the temperatures of the pins in view fresh, with one request at a time. */
+const usePinWeather = () => {
+    const dispatch = useDispatch();
+    const places = useSelector(selectPlacesInView, shallowEqual);
+    const isOnline = useSelector((state) => state.network.isOnline);
+    const isFocused = useIsFocused();
+    const isEnabled = useIsForeground() && isFocused && isOnline;
+
+    useEffect(() => {
+        if (!isEnabled) return;
+        const controller = new AbortController();
+        const placeIds = places.map(({ id }) => id);
+        const refreshIfDue = () =>
+            dispatch(refreshPlacesInSeries(placeIds, controller.signal));
+        refreshIfDue();
+        const timer = setInterval(refreshIfDue, MINUTE_MS);
+        return () => {
+            controller.abort();
+            clearInterval(timer);
+        };
+    }, [dispatch, isEnabled, places]);
+};
+
+export default usePinWeather;
