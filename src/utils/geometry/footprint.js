@@ -9,7 +9,7 @@ import {
     getScanAngles,
     getScanLocation
 } from "./fixedGrid.js";
-import { clampValue, divideRange, toRadians } from "./math.js";
+import { divideRange, toDegrees, toRadians } from "./math.js";
 
 // Imagery smears toward the limb, so it fades out between these angles, in degrees from
 // the point below the satellite.
@@ -106,11 +106,17 @@ export const getFootprintRing = (scan) => getFootprint(scan).ring;
 
 export const getFootprintBounds = (scan) => getFootprint(scan).bounds;
 
-const getNadirAngleCosine = ({ lat, lon }, satellite) =>
-    Math.cos(toRadians(lat)) * Math.cos(toRadians(lon - SATELLITES[satellite].lon));
+/** Returns the angle in degrees between a location and the point below the satellite. */
+export const getNadirAngle = ({ lat, lon }, satellite) =>
+    toDegrees(
+        Math.acos(
+            Math.cos(toRadians(lat)) *
+                Math.cos(toRadians(lon - SATELLITES[satellite].lon))
+        )
+    );
 
 export const isLocationInExtent = ({ satellite, extent, lat, lon }) =>
-    getNadirAngleCosine({ lat, lon }, satellite) > Math.cos(toRadians(FADE_END_ANGLE)) &&
+    getNadirAngle({ lat, lon }, satellite) < FADE_END_ANGLE &&
     containsScanAngles(extent, getScanAngles({ lat, lon }, satellite));
 
 /**
@@ -118,11 +124,8 @@ export const isLocationInExtent = ({ satellite, extent, lat, lon }) =>
  * `zenithCosine` the foreshortening of the ground along the line of sight.
  */
 export const getViewingGeometry = (location, satellite) => {
-    const cosine = clampValue(
-        getNadirAngleCosine(location, satellite),
-        Math.cos(toRadians(FADE_START_ANGLE)),
-        1
-    );
+    const angle = Math.min(getNadirAngle(location, satellite), FADE_START_ANGLE);
+    const cosine = Math.cos(toRadians(angle));
     const range = Math.sqrt(ORBIT_RADIUS ** 2 + 1 - 2 * ORBIT_RADIUS * cosine);
     return { range, zenithCosine: (ORBIT_RADIUS * cosine - 1) / range };
 };

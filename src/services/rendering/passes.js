@@ -1,0 +1,114 @@
+import { clampLocation, getBoundsCenter } from "../../utils/geometry/bounds.js";
+import { getCamera } from "../../utils/geometry/camera.js";
+import { getViewingGeometry } from "../../utils/geometry/footprint.js";
+import { toRadians } from "../../utils/geometry/math.js";
+import { getMercatorSize, getMercatorY } from "../../utils/geometry/mercator.js";
+import { SATELLITES } from "../../utils/layers.js";
+import { validateImageBytes } from "./imageBytes.js";
+import { getScanMask } from "./scanMask.js";
+import {
+    MERCATOR_TO_GLOBE,
+    SCAN_TO_GLOBE,
+    SCAN_TO_MERCATOR,
+    STRETCH_TO_OUTPUT
+} from "./shaders.js";
+
+// A pass is plain data that describes one image drawn onto the output:
+// { bytes, sksl, uniforms, opacity, drawnWidth }. `drawnWidth` is the image's width in
+// output pixels at the scale where it is drawn. Passes are built on the JavaScript thread.
+
+const WORLD_BOUNDS = { n: 85.051129, s: -85.051129, e: 180, w: -180 };
+
+const getScanUniforms = ({ layer, extent }) => ({
+    extent: [extent.left, extent.top, extent.right, extent.bottom],
+    ...getScanMask({ layer, extent })
+});
+
+const getScanWidthInEarthRadii = ({ satellite, extent }, location) =>
+    (extent.right - extent.left) * getViewingGeometry(location, satellite).range;
+
+const getGlobeUniforms = ({ view, width, height }, centralLon) => {
+    const camera = getCamera({ ...view, lon: view.lon - centralLon });
+    return {
+        centerPixel: [width / 2, height / 2],
+        slopePerPixel: [
+            view.width / width / camera.altitude,
+            -view.height / height / camera.altitude
+        ],
+        altitude: camera.altitude / camera.radius,
+        horizonRadius: (camera.horizonRadius * width) / view.width,
+        rightAxis: camera.right,
+        upAxis: camera.up,
+        outAxis: camera.out
+    };
+};
+
+/** Draws a scan into a Web Mercator image of `bounds`. */
+export const createMercatorScanPass = (scan, { bounds, width, height }) => {
+    const satelliteLon = SATELLITES[scan.satellite].lon;
+    const size = getMercatorSize(bounds);
+
+    // The scan is minified most where it is nearest to the satellite.
+    const nearest = clampLocation({ lat: 0, lon: satelliteLon }, bounds);
+    const pixelsPerEarthRadius = width / size.width / Math.cos(toRadians(nearest.lat));
+    return {
+        bytes: validateImageBytes(scan.sourceBytes),
+        sksl: SCAN_TO_MERCATOR,
+        uniforms: {
+            ...getScanUniforms(scan),
+            mercatorOrigin: [toRadians(bounds.w - satelliteLon), getMercatorY(bounds.n)],
+            mercatorPerPixel: [size.width / width, -size.height / height]
+        },
+        opacity: 1,
+        drawnWidth: getScanWidthInEarthRadii(scan, nearest) * pixelsPerEarthRadius
+    };
+};
+
+/** Draws a scan on the globe. `output` is { view, width, height }. */
+export const createGlobeScanPass = (scan, output, opacity = 1) => {
+    const { view, width } = output;
+    const pixelsPerEarthRadius = (getCamera(view).radius * width) / view.width;
+    return {
+        bytes: validateImageBytes(scan.sourceBytes),
+        sksl: SCAN_TO_GLOBE,
+        uniforms: {
+            ...getScanUniforms(scan),
+            ...getGlobeUniforms(output, SATELLITES[scan.satellite].lon)
+        },
+        opacity,
+        drawnWidth: getScanWidthInEarthRadii(scan, view) * pixelsPerEarthRadius
+    };
+};
+
+/** Draws a Web Mercator image on the globe, without mipmaps, as the live map does. */
+export const createGlobeMercatorPass = ({ bytes, bounds, opacity }, output) => {
+    const halfWidth = getMercatorSize(bounds).width / 2;
+    return {
+        bytes: validateImageBytes(bytes),
+        sksl: MERCATOR_TO_GLOBE,
+        uniforms: {
+            mercatorRect: [
+                -halfWidth,
+                getMercatorY(bounds.n),
+                halfWidth,
+                getMercatorY(bounds.s)
+            ],
+            extendsToPoles: bounds === WORLD_BOUNDS ? 1 : 0,
+            ...getGlobeUniforms(output, getBoundsCenter(bounds).lon)
+        },
+        opacity,
+        drawnWidth: null
+    };
+};
+
+/** Draws a base map snapshot: a flat world map, or else a picture of the view itself. */
+export const createBaseMapPass = ({ bytes, isFlat }, output) =>
+    isFlat
+        ? createGlobeMercatorPass({ bytes, bounds: WORLD_BOUNDS, opacity: 1 }, output)
+        : {
+              bytes: validateImageBytes(bytes),
+              sksl: STRETCH_TO_OUTPUT,
+              uniforms: { outputSize: [output.width, output.height] },
+              opacity: 1,
+              drawnWidth: output.width
+          };

@@ -1,0 +1,60 @@
+import { getScanAngles } from "../../utils/geometry/fixedGrid.js";
+import { FADE_START_ANGLE, getNadirAngle } from "../../utils/geometry/footprint.js";
+import { divideRange } from "../../utils/geometry/math.js";
+import { LAYERS } from "../../utils/layers.js";
+
+// Fractions of the source image's width
+const SECTOR_FEATHER = 0.015;
+const FULL_DISK_FEATHER = 0.006;
+
+const STEPS_PER_EDGE = 8;
+
+/** Returns the shader's mask uniforms, in fractions of the source image. */
+export const getScanMask = ({ layer, extent }) => {
+    const { sector, mask } = LAYERS[layer];
+    const isFullDisk = sector === "fullDisk";
+    const feather = isFullDisk ? FULL_DISK_FEATHER : SECTOR_FEATHER;
+    const aspectRatio = (extent.right - extent.left) / (extent.top - extent.bottom);
+
+    // A full disk reaches the image's edges, where the limb's fade already applies.
+    const inset = isFullDisk ? -feather : 0;
+    return {
+        unmaskedRect: [inset, inset, 1 - inset, 1 - mask.captionHeight],
+        logoCorner: [mask.logoWidth, 1 - mask.logoHeight],
+        feather: [feather, feather * aspectRatio]
+    };
+};
+
+const getPerimeter = ({ n, s, e, w }) => [
+    ...divideRange(w, e, STEPS_PER_EDGE).flatMap((lon) => [
+        { lat: n, lon },
+        { lat: s, lon }
+    ]),
+    ...divideRange(s, n, STEPS_PER_EDGE).flatMap((lat) => [
+        { lat, lon: w },
+        { lat, lon: e }
+    ])
+];
+
+/** Returns true when no mask or fade reaches into `bounds`, so its image needs no alpha. */
+export const isScanOpaque = ({ layer, satellite, extent, bounds }) => {
+    const { unmaskedRect, logoCorner, feather } = getScanMask({ layer, extent });
+    const [left, top, right, bottom] = unmaskedRect;
+    const [featherX, featherY] = feather;
+    return getPerimeter(bounds).every((location) => {
+        if (getNadirAngle(location, satellite) > FADE_START_ANGLE) return false;
+
+        const angles = getScanAngles(location, satellite);
+        const x = (angles.x - extent.left) / (extent.right - extent.left);
+        const y = (angles.y - extent.top) / (extent.bottom - extent.top);
+
+        // A second feather's width allows for the logo's corner between two samples.
+        const isClearOfLogo =
+            x > logoCorner[0] + 2 * featherX || y < logoCorner[1] - 2 * featherY;
+        return (
+            isClearOfLogo &&
+            Math.min(x - left, right - x) >= featherX &&
+            Math.min(y - top, bottom - y) >= featherY
+        );
+    });
+};

@@ -1,0 +1,113 @@
+import { EQUATORIAL_RADIUS, POLAR_RADIUS } from "../../utils/geometry/fixedGrid.js";
+import {
+    FADE_END_ANGLE,
+    FADE_START_ANGLE,
+    ORBIT_RADIUS
+} from "../../utils/geometry/footprint.js";
+import { toRadians } from "../../utils/geometry/math.js";
+
+// Each shader pairs an output projection, which turns a pixel into a surface normal, with
+// a sampler, which returns an image's color at that normal. A normal's z axis points
+// north, and its x axis through the equator at the image's central longitude.
+
+const SCAN_SAMPLER = `
+uniform shader image;
+uniform float2 imageSize;
+uniform float4 extent;       // left, top, right and bottom scan angles
+uniform float4 unmaskedRect; // left, top, right and bottom, as fractions of the image
+uniform float2 logoCorner;   // the logo's top right corner, in the same units
+uniform float2 feather;      // the width of a faded edge, in the same units
+
+const float ORBIT_RADIUS = ${ORBIT_RADIUS};
+const float ECCENTRICITY_SQUARED = ${1 - (POLAR_RADIUS / EQUATORIAL_RADIUS) ** 2};
+const float FADE_START = ${Math.cos(toRadians(FADE_START_ANGLE))};
+const float FADE_END = ${Math.cos(toRadians(FADE_END_ANGLE))};
+
+// A GPU's atan can be off by a source pixel. Tangents here are below 0.16, where this
+// series is exact to float precision.
+float2 getSmallAngles(float2 tangents) {
+    float2 squares = tangents * tangents;
+    return tangents * (1 - squares * (1.0 / 3 - squares * (1.0 / 5 - squares / 7)));
+}
+
+float2 getScanAngles(float3 normal) {
+    float3 point = normal * inversesqrt(1 - ECCENTRICITY_SQUARED * normal.z * normal.z);
+    float2 meridian = float2(ORBIT_RADIUS - point.x, point.z * (1 - ECCENTRICITY_SQUARED));
+    return getSmallAngles(float2(point.y / length(meridian), meridian.y / meridian.x));
+}
+
+half4 sampleImage(float3 normal) {
+    float2 position = (getScanAngles(normal) - extent.xy) / (extent.zw - extent.xy);
+    float2 edgeDistance = min(position - unmaskedRect.xy, unmaskedRect.zw - position);
+    float2 logoDistance = max((position - logoCorner) * float2(1, -1), 0);
+    float3 opacities = smoothstep(
+        0, 1, float3(edgeDistance / feather, length(logoDistance / feather)));
+    float opacity = opacities.x * opacities.y * opacities.z
+        * smoothstep(FADE_END, FADE_START, normal.x);
+    return image.eval(position * imageSize) * half(opacity);
+}`;
+
+const MERCATOR_SAMPLER = `
+uniform shader image;
+uniform float2 imageSize;
+uniform float4 mercatorRect; // left, top, right and bottom, in radians
+uniform float extendsToPoles;
+
+half4 sampleImage(float3 normal) {
+    float2 mercator = float2(
+        atan(normal.y, normal.x),
+        sign(normal.z) * log((1 + abs(normal.z)) / max(length(normal.xy), 1e-6)));
+    float2 position = (mercator - mercatorRect.xy) / (mercatorRect.zw - mercatorRect.xy);
+    float2 isInside = step(abs(position - 0.5), float2(0.5));
+    return image.eval(position * imageSize)
+        * half(max(isInside.x * isInside.y, extendsToPoles));
+}`;
+
+const MERCATOR_OUTPUT = `
+uniform float2 mercatorOrigin;
+uniform float2 mercatorPerPixel;
+
+half4 main(float2 pixel) {
+    float2 mercator = mercatorOrigin + pixel * mercatorPerPixel;
+    float growth = exp(mercator.y);
+    float cosLat = 2 * growth / (growth * growth + 1);
+    float sinLat = growth * cosLat - 1;
+    return sampleImage(float3(cosLat * cos(mercator.x), cosLat * sin(mercator.x), sinLat));
+}`;
+
+// The inverse of projectLocation in camera.js, on a sphere of radius 1.
+const GLOBE_OUTPUT = `
+uniform float2 centerPixel;
+uniform float2 slopePerPixel;
+uniform float altitude;
+uniform float horizonRadius; // in pixels
+uniform float3 rightAxis;
+uniform float3 upAxis;
+uniform float3 outAxis;
+
+half4 main(float2 pixel) {
+    float2 slope = (pixel - centerPixel) * slopePerPixel;
+    float horizonSquared = altitude * (altitude + 2);
+    float discriminant = 1 - dot(slope, slope) * horizonSquared;
+
+    // This form of the quadratic's root does not cancel when the camera is close.
+    float depth = horizonSquared / (altitude + 1 + sqrt(max(discriminant, 0)));
+    float3 normal = (rightAxis * slope.x + upAxis * slope.y) * depth
+        + outAxis * (altitude + 1 - depth);
+
+    float coverage = saturate(0.5 + 0.5 * discriminant * horizonRadius);
+    return coverage > 0 ? sampleImage(normal) * half(coverage) : half4(0);
+}`;
+
+export const SCAN_TO_MERCATOR = SCAN_SAMPLER + MERCATOR_OUTPUT;
+export const SCAN_TO_GLOBE = SCAN_SAMPLER + GLOBE_OUTPUT;
+export const MERCATOR_TO_GLOBE = MERCATOR_SAMPLER + GLOBE_OUTPUT;
+
+export const STRETCH_TO_OUTPUT = `
+uniform shader image;
+uniform float2 imageSize;
+uniform float2 outputSize;
+
+half4 main(float2 pixel) {
+    return image.eval(pixel * imageSize / outputSize);
+}`;

@@ -1,0 +1,46 @@
+import { runWithDisposal } from "./drawing.js";
+
+/** Draws the caption on a rounded plate in the lower left corner of `rect`. */
+export const drawCaption = (
+    { Skia },
+    canvas,
+    rect,
+    { typeface, style, title, subtitle }
+) => {
+    "worklet";
+    runWithDisposal((track) => {
+        const createPaint = (color) => {
+            const paint = track(Skia.Paint());
+            paint.setColor(Skia.Color(color));
+            return paint;
+        };
+        const lines = [
+            { text: title, ...style.title },
+            { text: subtitle, ...style.subtitle }
+        ].map((line) => ({ ...line, font: track(Skia.Font(typeface, line.fontSize)) }));
+
+        const textWidth = Math.max(
+            ...lines.map(({ font, text }) => font.getTextWidth(text))
+        );
+        const width = textWidth + 2 * style.paddingX;
+        const height =
+            style.title.lineHeight + style.subtitle.lineHeight + 2 * style.paddingY;
+        const scale = Math.min(1, (rect.width - 2 * style.marginX) / width);
+
+        canvas.save();
+        canvas.translate(style.marginX, rect.height - style.marginY - height * scale);
+        canvas.scale(scale, scale);
+        canvas.drawRRect(
+            { rect: { x: 0, y: 0, width, height }, rx: style.radius, ry: style.radius },
+            createPaint(style.plateColor)
+        );
+        let top = style.paddingY;
+        lines.forEach(({ text, font, color, lineHeight }) => {
+            const { ascent, descent } = font.getMetrics();
+            const baseline = top + (lineHeight - ascent - descent) / 2;
+            canvas.drawText(text, style.paddingX, baseline, createPaint(color), font);
+            top += lineHeight;
+        });
+        canvas.restore();
+    });
+};

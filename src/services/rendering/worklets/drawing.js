@@ -1,0 +1,85 @@
+// Everything in this directory runs on the rendering thread, so it may call only worklets,
+// and a worklet must be defined above its callers. `graphics` holds Skia, its enums and
+// `createSurface(width, height)`.
+
+// Bilinear filtering skips source pixels above a reduction of 2.
+const MAX_BILINEAR_REDUCTION = 2;
+
+/** Calls `action(track)`, then disposes every Skia object that was passed to `track`. */
+export const runWithDisposal = (action) => {
+    "worklet";
+    const objects = [];
+    try {
+        return action((object) => {
+            if (object) objects.push(object);
+            return object;
+        });
+    } finally {
+        objects.reverse().forEach((object) => object.dispose());
+    }
+};
+
+export const drawPass = (graphics, canvas, rect, pass) => {
+    "worklet";
+    const { Skia, FilterMode, MipmapMode, TileMode } = graphics;
+    runWithDisposal((track) => {
+        const data = track(Skia.Data.fromBytes(pass.bytes));
+        const image = track(Skia.Image.MakeImageFromEncoded(data));
+        if (!image)
+            throw new Error(`Cannot decode an image of ${pass.bytes.length} bytes`);
+
+        const needsMipmaps =
+            pass.drawnWidth !== null &&
+            image.width() > MAX_BILINEAR_REDUCTION * pass.drawnWidth;
+        const imageShader = track(
+            image.makeShaderOptions(
+                TileMode.Clamp,
+                TileMode.Clamp,
+                FilterMode.Linear,
+                needsMipmaps ? MipmapMode.Linear : MipmapMode.None
+            )
+        );
+
+        const effect = track(Skia.RuntimeEffect.Make(pass.sksl));
+        const uniforms = { ...pass.uniforms, imageSize: [image.width(), image.height()] };
+        const values = Array.from(
+            { length: effect.getUniformCount() },
+            (_, index) => uniforms[effect.getUniformName(index)]
+        ).flat();
+
+        const paint = track(Skia.Paint());
+        paint.setAntiAlias(false);
+        paint.setAlphaf(pass.opacity);
+        paint.setShader(track(effect.makeShaderWithChildren(values, [imageShader])));
+        canvas.drawRect(rect, paint);
+    });
+};
+
+/** Calls `draw(canvas, rect)` on a surface of `color` and returns `convert(snapshot)`. */
+export const renderImage = (graphics, { width, height, color, draw, convert }) => {
+    "worklet";
+    return runWithDisposal((track) => {
+        const surface = track(graphics.createSurface(width, height));
+        if (!surface) throw new Error(`Cannot create a ${width}x${height} surface`);
+
+        const rect = { x: 0, y: 0, width, height };
+        const canvas = surface.getCanvas();
+        canvas.clear(graphics.Skia.Color(color ?? "transparent"));
+        draw(canvas, rect);
+        surface.flush();
+        const result = convert(track(surface.makeImageSnapshot(rect)));
+        if (!result) throw new Error(`Cannot read back a ${width}x${height} surface`);
+        return result;
+    });
+};
+
+/** Draws one pass on a transparent image and returns the encoded file. */
+export const encodePass = (graphics, { pass, width, height, format, quality }) => {
+    "worklet";
+    return renderImage(graphics, {
+        width,
+        height,
+        draw: (canvas, rect) => drawPass(graphics, canvas, rect, pass),
+        convert: (image) => image.encodeToBytes(graphics.ImageFormat[format], quality)
+    });
+};
