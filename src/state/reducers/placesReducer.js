@@ -61,12 +61,12 @@ const slice = createSlice({
             state.items.splice(toIndex, 0, place);
             updateOrder(state.items);
         },
-        placeDeleted(state, { payload: id }) {
+        placeRemoved(state, { payload: id }) {
             state.items = state.items.filter((place) => place.id !== id);
             updateOrder(state.items);
             if (state.openCardId === id) state.openCardId = null;
         },
-        deletionUndone(state, { payload: place }) {
+        removalUndone(state, { payload: place }) {
             insertPlace(state.items, place);
         },
         devicePlaceMoved(state, { payload: { id, lat, lon } }) {
@@ -98,8 +98,8 @@ export const {
     placeAdded,
     renamePlace,
     placeReordered,
-    placeDeleted,
-    deletionUndone,
+    placeRemoved,
+    removalUndone,
     devicePlaceMoved,
     cardOpened,
     cardClosed,
@@ -139,7 +139,7 @@ const addPlace =
         // Withdraw an Undo that the new Place has made impossible.
         const undoAction = getState().notices.current?.action;
         if (
-            deletionUndone.match(undoAction) &&
+            removalUndone.match(undoAction) &&
             !canInsertPlace(selectPlaces(getState()), undoAction.payload)
         ) {
             dispatch(noticeDismissed());
@@ -180,12 +180,12 @@ export const moveDevicePlace = (position) => (dispatch, getState) => {
 export const deletePlace = (id) => (dispatch, getState) => {
     const place = selectPlaceById(getState(), id);
     if (!place) return;
-    dispatch(placeDeleted(id));
+    dispatch(placeRemoved(id));
     dispatch(
         noticeShown({
             message: `Deleted “${place.name}”`,
             actionLabel: "Undo",
-            action: deletionUndone(place)
+            action: removalUndone(place)
         })
     );
 };

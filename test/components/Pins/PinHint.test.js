@@ -1,0 +1,29 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import PinHint from "@/components/Pins/PinHint";
+import { addDevicePlace, requestPin, savePin } from "@/state/reducers/placesReducer";
+
+import { KANSAS } from "../../support/createPlaces";
+import { renderWithStore } from "../../support/renderWithStore";
+
+const queryHint = () => screen.queryByText("Long-press the globe to pin a place");
+
+test("the hint is shown until a pin exists, also with a device Place", () => {
+    renderWithStore(<PinHint />, { actions: [addDevicePlace(KANSAS)] });
+
+    expect(queryHint()).toBeOnTheScreen();
+});
+
+test("the first pin hides the hint", () => {
+    renderWithStore(<PinHint />, { actions: [requestPin(KANSAS), savePin("Farm")] });
+
+    expect(queryHint()).toBeNull();
+});
+
+test("the hint can be dismissed", () => {
+    renderWithStore(<PinHint />);
+
+    fireEvent.press(screen.getByRole("button", { name: "Dismiss tip" }));
+
+    expect(queryHint()).toBeNull();
+});

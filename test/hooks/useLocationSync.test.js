@@ -1,0 +1,44 @@
+import { act, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+import useLocationSync from "@/hooks/useLocationSync";
+
+import { createFakeLocationService } from "../../dev/standIns/createFakeLocationService";
+import { renderWithStore } from "../support/renderWithStore";
+
+const LocationSync = () => {
+    useLocationSync();
+    return null;
+};
+
+const renderSync = (permission) => {
+    const locationService = createFakeLocationService({ permission });
+    const { store } = renderWithStore(<LocationSync />, {
+        services: { locationService }
+    });
+    return { locationService, getPermission: () => store.getState().location.permission };
+};
+
+const changeAppState = (appState) =>
+    act(async () => {
+        AppState.currentState = appState;
+        AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+            listener(appState)
+        );
+    });
+
+test("the permission is read at launch", async () => {
+    const { getPermission } = renderSync("denied");
+
+    await waitFor(() => expect(getPermission()).toBe("denied"));
+});
+
+test("the permission is read again on return from the system settings", async () => {
+    const { locationService, getPermission } = renderSync("denied");
+    await changeAppState("background");
+    locationService.setPermission("granted");
+
+    await changeAppState("active");
+
+    expect(getPermission()).toBe("granted");
+});
