@@ -33,7 +33,7 @@ const serveBuild = async () => {
     const server = createServer((request, response) =>
         serveHandler(request, response, {
             public: BUILD_DIRECTORY,
-            rewrites: [{ source: "/**/!(*.*)", destination: "/index.html" }]
+            rewrites: [{ source: "**", destination: "/index.html" }]
         })
     );
     await once(server.listen(0, "127.0.0.1"), "listening");
