@@ -1,0 +1,75 @@
+import Earth from "lucide-react-native/icons/earth";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash-2";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDispatch } from "react-redux";
+
+import AppText from "@/components/Common/AppText";
+import IconButton from "@/components/Common/IconButton";
+import Touchable from "@/components/Common/Touchable";
+import NameSheet from "@/components/Places/NameSheet";
+import { cameraRequested } from "@/state/reducers/globeReducer";
+import { deletePlace, renamePlace } from "@/state/reducers/placesReducer";
+import { TOUCH_TARGET_SIZE, colors, radii, spacing } from "@/theme";
+
+const PLACE_ZOOM = 5;
+
+/** The callbacks run after the action itself, and dismiss the card. */
+const PlaceActions = ({ place, onShowOnGlobe, onDelete }) => {
+    const dispatch = useDispatch();
+    const [isRenaming, setIsRenaming] = useState(false);
+
+    const handleShowOnGlobe = () => {
+        dispatch(cameraRequested({ lat: place.lat, lon: place.lon, zoom: PLACE_ZOOM }));
+        onShowOnGlobe();
+    };
+
+    const handleDelete = () => {
+        dispatch(deletePlace(place.id));
+        onDelete();
+    };
+
+    return (
+        <View style={styles.actions}>
+            <Touchable onPress={handleShowOnGlobe} style={styles.globeButton}>
+                <Earth size={20} color={colors.accent} />
+                <AppText variant="label" color="accent" style={styles.label}>
+                    Show on globe
+                </AppText>
+            </Touchable>
+            <IconButton
+                icon={Pencil}
+                label="Rename"
+                onPress={() => setIsRenaming(true)}
+            />
+            <IconButton icon={Trash} label="Delete" onPress={handleDelete} />
+            <NameSheet
+                isOpen={isRenaming}
+                title="Rename place"
+                initialName={place.name}
+                onSave={(name) => dispatch(renamePlace({ id: place.id, name }))}
+                onClose={() => setIsRenaming(false)}
+            />
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    actions: { flexDirection: "row", alignItems: "center", gap: spacing.small },
+    globeButton: {
+        flex: 1,
+        minHeight: TOUCH_TARGET_SIZE,
+        flexDirection: "row",
+        alignItems: "center",
+        justifyContent: "center",
+        gap: spacing.small,
+        paddingHorizontal: spacing.gutter,
+        paddingVertical: spacing.tiny,
+        borderRadius: radii.pill,
+        backgroundColor: colors.card
+    },
+    label: { flexShrink: 1 }
+});
+
+export default PlaceActions;
