@@ -1,33 +1,28 @@
 import {
-    ClipOp,
     FilterMode,
     ImageFormat,
     MipmapMode,
     Skia,
     TileMode
 } from "@shopify/react-native-skia";
+import { JsiSkSurface } from "@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface";
 
-import env from "../../env.js";
 import { createRenderer } from "../../src/services/rendering/createRenderer.js";
 
-// Each MakeOffscreen takes a WebGL context, and Chromium drops the oldest one, the map's,
-// at about 16. Every drawing therefore uses the top left corner of one surface.
+// On a phone every offscreen surface shares its thread's GPU context. In a browser each
+// MakeOffscreen takes a new one, and Chromium drops the oldest, the map's, at about 16.
+// These surfaces share one, which takes CanvasKit's API and Skia's unexported wrapper.
 const createSurfaceFactory = () => {
-    let surface = null;
+    const { CanvasKit } = globalThis;
+    let parentSurface = null;
     return (width, height) => {
-        surface ??= Skia.Surface.MakeOffscreen(
-            env.MAX_TEXTURE_SIZE,
-            env.MAX_TEXTURE_SIZE
-        );
-        const canvas = surface.getCanvas();
-        const saveCount = canvas.save();
-        canvas.clipRect({ x: 0, y: 0, width, height }, ClipOp.Intersect, false);
-        return {
-            getCanvas: () => canvas,
-            flush: () => surface.flush(),
-            makeImageSnapshot: (rect) => surface.makeImageSnapshot(rect),
-            dispose: () => canvas.restoreToCount(saveCount)
-        };
+        parentSurface ??= CanvasKit.MakeWebGLCanvasSurface(new OffscreenCanvas(1, 1));
+        const surface = parentSurface.makeSurface({
+            ...parentSurface.imageInfo(),
+            width,
+            height
+        });
+        return surface && new JsiSkSurface(CanvasKit, surface);
     };
 };
 

@@ -67,7 +67,7 @@ export const renderImage = (graphics, { width, height, color, draw, convert }) =
         canvas.clear(graphics.Skia.Color(color ?? "transparent"));
         draw(canvas, rect);
         surface.flush();
-        const result = convert(track(surface.makeImageSnapshot(rect)));
+        const result = convert(track(surface.makeImageSnapshot()));
         if (!result) throw new Error(`Cannot read back a ${width}x${height} surface`);
         return result;
     });
