@@ -19,6 +19,8 @@ export default {
     RADAR_POLL_INTERVAL_MS: 2 * MINUTE,
     BACKGROUND_MAX_AGE_MS: 10 * MINUTE,
     RADAR_MAX_OFFSET_MS: 5 * MINUTE,
+    // The server keeps 2 h of scans and answers an expired time with an empty image.
+    RADAR_RETENTION_MS: 115 * MINUTE,
     FORECAST_MAX_AGE_MS: 30 * MINUTE,
     POINT_MAX_AGE_MS: 24 * HOUR,
     OBSERVATION_MAX_AGE_MS: 2 * HOUR,
@@ -33,9 +35,11 @@ export default {
     MAX_WEATHER_BYTES: 2 * MEGABYTE,
     MAX_IMAGE_BYTES: 40 * MEGABYTE,
 
-    // Image limits. The five pixel counts add up to 32 megapixels.
+    // Image limits
     MAX_CACHE_BYTES: 300 * MEGABYTE,
     MAX_TEXTURE_SIZE: 4096,
+    // The next five counts add up to this one; a frame's count covers its replacement.
+    MAX_MOUNTED_PIXEL_COUNT: 32 * MEGAPIXEL,
     LOOP_PIXEL_COUNT: 18 * MEGAPIXEL,
     RADAR_PIXEL_COUNT: 8 * MEGAPIXEL,
     BACKGROUND_PIXEL_COUNT: 1 * MEGAPIXEL,

@@ -4,6 +4,7 @@ import { useStore } from "react-redux";
 
 import { connectStorage } from "@/state/persistence";
 import { connectivityChanged } from "@/state/reducers/networkReducer";
+import { removeExportFiles } from "@/state/thunks/exportThunks";
 import { fonts } from "@/theme";
 
 import useServices from "./useServices";
@@ -16,13 +17,19 @@ const FONT_FILES = {
 /** Starts the app's services. Returns true once the first screen can be shown. */
 const useLaunch = () => {
     const store = useStore();
-    const { networkMonitor, storage } = useServices();
+    const { frameRenderer, networkMonitor, storage } = useServices();
     const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
     const [isRestored, setIsRestored] = useState(false);
 
     useEffect(() => {
         connectStorage(store, storage).then(() => setIsRestored(true));
     }, [store, storage]);
+
+    useEffect(() => {
+        if (!isRestored) return;
+        store.dispatch(removeExportFiles());
+        frameRenderer.warmUp();
+    }, [store, frameRenderer, isRestored]);
 
     useEffect(
         () =>

@@ -6,14 +6,15 @@ export const SATELLITES = {
 };
 
 // `mask` gives the burned-in caption and logo as fractions of the source image.
-// `playingWidth` and `fullWidth` are the largest source widths for a playing loop and
-// for a paused or exported frame.
+// `previewWidth`, `playingWidth` and `fullWidth` are the largest source widths for the
+// first image of a loop, for a playing loop, and for a paused or exported frame.
 const SECTOR_MASK = { captionHeight: 0.05, logoWidth: 0.12, logoHeight: 0.19 };
 
 const FULL_DISK = {
     sector: "fullDisk",
     sourceName: "Full disk",
     pollIntervalMs: env.FULL_DISK_POLL_INTERVAL_MS,
+    previewWidth: 678,
     playingWidth: 1808,
     fullWidth: 5424,
     mask: { captionHeight: 0.026, logoWidth: 0, logoHeight: 0 }
@@ -22,6 +23,7 @@ const FULL_DISK = {
 const MESOSCALE = {
     sector: "mesoscale",
     pollIntervalMs: env.MESOSCALE_POLL_INTERVAL_MS,
+    previewWidth: 500,
     playingWidth: 1000,
     fullWidth: 2000,
     mask: SECTOR_MASK
@@ -33,6 +35,7 @@ export const LAYERS = {
         sector: "conus",
         sourceName: "US",
         pollIntervalMs: env.CONUS_POLL_INTERVAL_MS,
+        previewWidth: 625,
         playingWidth: 2500,
         fullWidth: 5000,
         mask: SECTOR_MASK

@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect } from "react";
 import { useSelector } from "react-redux";
 
+import useLocationSync from "@/hooks/useLocationSync";
 import { colors } from "@/theme";
 
 const NAVIGATION_THEME = {
@@ -12,6 +13,8 @@ const NAVIGATION_THEME = {
 
 const RootStack = () => {
     const isOnboarded = useSelector((state) => state.settings.onboarded);
+
+    useLocationSync();
 
     useEffect(() => {
         hideSplashScreen();

@@ -1,7 +1,7 @@
 import { createSelector, createSlice } from "@reduxjs/toolkit";
 
 import { wrapLongitude } from "@/utils/geometry/longitude";
-import { LAYERS, getFullDiskLayer } from "@/utils/layers";
+import { LAYERS, getFullDiskLayer, isMesoscaleLayer } from "@/utils/layers";
 import { getSatelliteForLongitude } from "@/utils/satelliteChoice";
 
 import { settingsRestored } from "./settingsReducer";
@@ -22,14 +22,19 @@ const slice = createSlice({
         viewport: DEFAULT_VIEWPORT,
         mapSize: null,
         cameraRequest: null,
+        isCameraFlying: false,
         hasUserMovedCamera: false,
-        baseMap: null
+        // True from the choice of a layer until the camera has been pointed at it.
+        isLayerFlightPending: false,
+        baseMap: null,
+        hasBaseMapFailed: false
     },
     reducers: {
         layerSelected(state, { payload: { layer, satellite } }) {
             state.layer = layer;
             state.satelliteOverride = LAYERS[layer].satellite ?? state.satelliteOverride;
             state.satellite = satellite ?? chooseSatellite(state);
+            state.isLayerFlightPending = true;
         },
         /** The payload is "east", "west", or null to follow the camera. */
         satelliteOverridden(state, { payload: satelliteOverride }) {
@@ -38,18 +43,26 @@ const slice = createSlice({
                 satelliteOverride ?? getSatelliteForLongitude(state.viewport.lon);
             if (LAYERS[state.layer].satellite)
                 state.layer = getFullDiskLayer(state.satellite);
+            state.isLayerFlightPending = isMesoscaleLayer(state.layer);
         },
         cameraRequested(state, { payload }) {
             state.cameraRequest = { isAnimated: true, ...payload };
+            state.isCameraFlying = true;
+            state.isLayerFlightPending = false;
+        },
+        layerFlightSkipped(state) {
+            state.isLayerFlightPending = false;
         },
         cameraRequestApplied(state) {
             state.cameraRequest = null;
         },
         cameraGestureStarted(state) {
             state.hasUserMovedCamera = true;
+            state.isLayerFlightPending = false;
         },
         cameraStopped(state, { payload: { lat, lon, zoom, bearing } }) {
             state.viewport = { lat, lon: wrapLongitude(lon), zoom, bearing, pitch: 0 };
+            state.isCameraFlying = false;
             if (state.layer === "conus") state.satellite = chooseSatellite(state);
         },
         /** The payload is `{ width, height, pixelRatio }`, with sizes in dp. */
@@ -58,12 +71,19 @@ const slice = createSlice({
         },
         baseMapInstalled(state, { payload }) {
             state.baseMap = payload;
+        },
+        baseMapFailed(state) {
+            state.hasBaseMapFailed = true;
+        },
+        baseMapRetried(state) {
+            state.hasBaseMapFailed = false;
         }
     },
     extraReducers: (builder) => {
         builder.addCase(settingsRestored, (state, { payload: { defaultLayer } }) => {
             state.layer = defaultLayer;
             state.satellite = chooseSatellite(state);
+            state.isLayerFlightPending = isMesoscaleLayer(defaultLayer);
         });
     }
 });
@@ -72,11 +92,14 @@ export const {
     layerSelected,
     satelliteOverridden,
     cameraRequested,
+    layerFlightSkipped,
     cameraRequestApplied,
     cameraGestureStarted,
     cameraStopped,
     mapResized,
-    baseMapInstalled
+    baseMapInstalled,
+    baseMapFailed,
+    baseMapRetried
 } = slice.actions;
 
 /** The viewport with the map's size, or null before the first layout. */

@@ -1,3 +1,8 @@
+import backgroundFrameRecord from "./backgroundFrameRecord";
+import loopsRecord from "./loopsRecord";
+import pinHintRecord from "./pinHintRecord";
+import placeCacheRecord from "./placeCacheRecord";
+import placesRecord from "./placesRecord";
 import settingsRecord from "./settingsRecord";
 
 /**
@@ -8,4 +13,11 @@ import settingsRecord from "./settingsRecord";
  * - `parseData(storedData)`: `{ data, isIntact }` with every valid part; it may throw.
  * - `createRestoreAction(data)`: the action that puts the data into the state.
  */
-export default [settingsRecord];
+export default [
+    settingsRecord,
+    placesRecord,
+    pinHintRecord,
+    placeCacheRecord,
+    loopsRecord,
+    backgroundFrameRecord
+];

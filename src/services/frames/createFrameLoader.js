@@ -1,0 +1,106 @@
+import pLimit from "p-limit";
+import uuid from "react-native-uuid";
+
+import env from "../../../env.js";
+import { throwIfAborted } from "../../utils/abort.js";
+import { createFileCache } from "./createFileCache.js";
+import { downloadImage, getSourceExtension } from "./downloadImage.js";
+
+// A second download fills the link while the first waits for its response.
+const DOWNLOAD_CONCURRENCY = 2;
+
+const getCacheKey = (...parts) => uuid.v5(JSON.stringify(parts), uuid.URL);
+
+/** Downloads, reprojects and caches the images of satellite and radar frames. */
+export const createFrameLoader = ({ fileSystem, frameRenderer }) => {
+    const cache = createFileCache({
+        fileSystem,
+        directory: `${fileSystem.cacheDirectory}/frames`,
+        maxByteCount: env.MAX_CACHE_BYTES
+    });
+    const limitDownload = pLimit(DOWNLOAD_CONCURRENCY);
+    const limitRender = pLimit(1);
+    const activeDownloads = new Map();
+
+    const findSourceFile = ({ url }) => cache.findFile(getCacheKey(url));
+
+    const hasSourceFile = async (source) => Boolean(await findSourceFile(source));
+
+    const downloadSourceFile = async ({ source, signal, onProgress }) => {
+        const download = limitDownload(() =>
+            cache.addFile({
+                key: getCacheKey(source.url),
+                extension: getSourceExtension(source),
+                writeFile: (uri) =>
+                    downloadImage({ fileSystem, source, uri, signal, onProgress })
+            })
+        ).finally(() => activeDownloads.delete(source.url));
+        activeDownloads.set(source.url, download);
+        return download;
+    };
+
+    /** Resolves with the cached file of `source`, downloading it if necessary. */
+    const loadSourceFile = async ({ source, signal, onProgress }) => {
+        const cachedUri = await findSourceFile(source);
+        if (cachedUri) return cachedUri;
+
+        const activeDownload = activeDownloads.get(source.url);
+        if (!activeDownload) return downloadSourceFile({ source, signal, onProgress });
+        // The other caller may abort its download, in which case this one starts again.
+        await Promise.allSettled([activeDownload]);
+        return loadSourceFile({ source, signal, onProgress });
+    };
+
+    const copySourceFile = async ({ destination, ...request }) =>
+        fileSystem.copy(await loadSourceFile(request), destination);
+
+    const reprojectSourceFile = async ({ frame, source, sourcePath, plan, signal }) => {
+        throwIfAborted(signal);
+        const { layer, satellite, extent } = frame;
+        const { bounds, width, height } = plan;
+        const sourceBytes = await fileSystem.readBytes(sourcePath);
+        try {
+            return await frameRenderer.reprojectFrame({
+                sourceBytes,
+                layer,
+                satellite,
+                extent,
+                bounds,
+                width,
+                height
+            });
+        } catch (error) {
+            // An undecodable file would fail every retry.
+            await cache.removeFile(getCacheKey(source.url));
+            throw error;
+        }
+    };
+
+    /** Resolves with the Web Mercator image of `source` that `plan` describes. */
+    const loadFrameImage = async ({ frame, source, plan, signal }) => {
+        const { bounds, width, height } = plan;
+        const key = getCacheKey(source.url, frame.extent, bounds, width, height);
+        const sourcePath = await loadSourceFile({ source, signal });
+
+        let localPath = await cache.findFile(key);
+        if (!localPath) {
+            const { bytes, extension } = await limitRender(() =>
+                reprojectSourceFile({ frame, source, sourcePath, plan, signal })
+            );
+            const writeFile = async (uri) => {
+                await fileSystem.writeBytes(uri, bytes);
+                return bytes.length;
+            };
+            localPath = await cache.addFile({ key, extension, writeFile });
+        }
+        return { ...plan, url: source.url, localPath, sourcePath };
+    };
+
+    return {
+        hasSourceFile,
+        loadSourceFile,
+        copySourceFile,
+        loadFrameImage,
+        retainFiles: cache.retainFiles
+    };
+};

@@ -1,0 +1,103 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import env from "@/env";
+import { selectView } from "@/state/reducers/globeReducer";
+import {
+    frameFailed,
+    frameLoaded,
+    radarFramesReleased
+} from "@/state/reducers/loopsReducer";
+import {
+    selectRadarLoop,
+    selectRequiredRadarFrames,
+    selectUnusedRadarFrames
+} from "@/state/selectors/radarSelectors";
+import { isLoaded } from "@/utils/frameList";
+import { planRadarImage } from "@/utils/geometry/radarPlan";
+
+const selectRadarPlan = createSelector(
+    [(state) => state.loops.radarRegion, selectView, (state) => state.loops.loopLength],
+    (region, view, loopLength) =>
+        planRadarImage({
+            region,
+            view,
+            // A newly listed scan is mounted before the one that it replaces is released.
+            maxPixelCount: env.RADAR_PIXEL_COUNT / (loopLength + 1)
+        })
+);
+
+/** False when the server may have dropped the scan, and would send an empty image. */
+export const isRadarScanRetained = (loop, scanTime) => {
+    if (!loop.lastSuccessfulPoll) return false;
+    const ageAtPollMs = Date.parse(loop.frames.at(-1).scanTime) - Date.parse(scanTime);
+    const elapsedMs = Date.now() - Date.parse(loop.lastSuccessfulPoll);
+    return ageAtPollMs + elapsedMs <= env.RADAR_RETENTION_MS;
+};
+
+const loadRadarImage = async ({ image, isDownloadAllowed, frameLoader, signal }) => {
+    const source = { url: image.url };
+    if (!isDownloadAllowed && !(await frameLoader.hasSourceFile(source))) {
+        throw new Error(`${image.url} is neither cached nor in the current listing`);
+    }
+    const { url, bounds, width, height } = image;
+    const localPath = await frameLoader.loadSourceFile({ source, signal });
+    return { url, bounds, width, height, localPath, role: "radar" };
+};
+
+const createRadarJob = ({ frame, key, region, plan }) => {
+    const { scanTime } = frame;
+
+    const run = async ({ dispatch, getState, services, mountImage, signal }) => {
+        const { frameLoader, imageryService } = services;
+        const url = imageryService.getRadarImageUrl({ region, scanTime, ...plan });
+
+        let hasFailed = false;
+        const image = await loadRadarImage({
+            image: { ...plan, url },
+            isDownloadAllowed: isRadarScanRetained(selectRadarLoop(getState()), scanTime),
+            frameLoader,
+            signal
+        }).catch((error) => {
+            if (isLoaded(frame) || !frame.isSaved) throw error;
+            hasFailed = true;
+            return loadRadarImage({
+                image: frame,
+                isDownloadAllowed: false,
+                frameLoader
+            });
+        });
+        await mountImage(image, (mountedImage) =>
+            frameLoaded({ key, scanTime, image: mountedImage, hasFailed })
+        );
+
+        const unusedFrames = selectUnusedRadarFrames(getState());
+        if (unusedFrames.length === 0) return;
+        dispatch(radarFramesReleased(unusedFrames.map((unused) => unused.scanTime)));
+    };
+
+    return {
+        id: `${key}:${scanTime}`,
+        run,
+        failureAction: frameFailed({ key, scanTime })
+    };
+};
+
+const hasPlan = (frame, plan) =>
+    frame.width === plan.width &&
+    ["n", "s", "e", "w"].every((edge) => frame.bounds[edge] === plan.bounds[edge]);
+
+/** The radar scans that need an image for the current view, newest first. */
+export const selectRadarJobs = createSelector(
+    [
+        selectRequiredRadarFrames,
+        selectRadarPlan,
+        (state) => state.loops.radarKey,
+        (state) => state.loops.radarRegion
+    ],
+    (frames, plan, key, region) =>
+        frames
+            .filter(
+                (frame) => !frame.hasFailed && !(isLoaded(frame) && hasPlan(frame, plan))
+            )
+            .map((frame) => createRadarJob({ frame, key, region, plan }))
+);

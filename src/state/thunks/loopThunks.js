@@ -1,0 +1,40 @@
+import {
+    getLoopKey,
+    loopActivated,
+    pollFailed,
+    pollSucceeded
+} from "@/state/reducers/loopsReducer";
+import { selectDisplayedFrame } from "@/state/selectors/loopSelectors";
+
+export const activateLoop =
+    ({ layer, satellite, loopLength }) =>
+    (dispatch, getState) =>
+        dispatch(
+            loopActivated({
+                key: getLoopKey(layer, satellite),
+                loopLength,
+                displayedFrame: selectDisplayedFrame(getState())
+            })
+        );
+
+/** Reads the listing of the loop at `key`. An aborted poll changes nothing. */
+export const pollLoop =
+    ({ key, signal }) =>
+    async (dispatch, getState, { imageryService }) => {
+        const [layer, source] = key.split(":");
+        const request =
+            layer === "radar"
+                ? { region: source }
+                : { satellite: source, frameCount: getState().loops.loopLength };
+        const polledAt = new Date().toISOString();
+
+        const listedFrames = await imageryService
+            .listFrames({ layer, ...request, signal })
+            .catch(() => []);
+        if (signal.aborted) return;
+        dispatch(
+            listedFrames.length > 0
+                ? pollSucceeded({ key, listedFrames, polledAt })
+                : pollFailed({ key, polledAt })
+        );
+    };
