@@ -8,14 +8,6 @@ const CITY_SEARCHES = [
     { maxDistanceKm: 300, minPopulation: 0 }
 ];
 
-export const formatFrameAge = (ageMs) => {
-    const age = moment.duration(ageMs);
-    if (age.asMinutes() < 1) return "Just now";
-    if (age.asMinutes() < 120) return `${Math.floor(age.asMinutes())} min ago`;
-    if (age.asHours() < 48) return `${Math.floor(age.asHours())} h ago`;
-    return `${Math.floor(age.asDays())} days ago`;
-};
-
 /** Names the radar scan's time, with its weekday when the frame is from another day. */
 export const formatRadarTime = (radarScanTime, frameScanTime) => {
     const radarMoment = moment(radarScanTime);

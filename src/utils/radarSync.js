@@ -23,3 +23,11 @@ export const matchRadarFrames = (frames, radarFrames) => {
         return radarFrames[findNearestIndex(radarTimes, time)] ?? null;
     });
 };
+
+/** The device time in ms after which the server may answer with an empty image. */
+export const getRadarScanExpiry = (radarLoop, scanTime) => {
+    const { frames, lastSuccessfulPoll } = radarLoop;
+    if (!lastSuccessfulPoll) return 0;
+    const ageAtPollMs = Date.parse(frames.at(-1).scanTime) - Date.parse(scanTime);
+    return Date.parse(lastSuccessfulPoll) + env.RADAR_RETENTION_MS - ageAtPollMs;
+};

@@ -8,6 +8,7 @@ import KeepAwake from "@/components/Common/KeepAwake";
 import MessageScreen from "@/components/Common/MessageScreen";
 import ExportSheet from "@/components/Export/ExportSheet";
 import PinSheets from "@/components/Pins/PinSheets";
+import PlaceCardSheet from "@/components/PlaceCard/PlaceCardSheet";
 import useBaseMap from "@/hooks/useBaseMap";
 import useIsForeground from "@/hooks/useIsForeground";
 import useLoopLoading from "@/hooks/useLoopLoading";
@@ -56,6 +57,7 @@ const GlobeScreen = () => {
             <BottomControls onShare={() => setIsExportOpen(true)} />
             <TopControls />
             <PinSheets />
+            <PlaceCardSheet />
             <ExportSheet isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
             {isLoopMoving && <KeepAwake />}
         </View>

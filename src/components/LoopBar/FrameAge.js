@@ -2,8 +2,8 @@ import { useSelector } from "react-redux";
 
 import useNow from "@/hooks/useNow";
 import { selectDisplayedFrame, selectLoop } from "@/state/selectors/loopSelectors";
+import { formatReadingAge } from "@/utils/localTime";
 import { isLoopStale, isLoopUnavailable } from "@/utils/loopStatus";
-import { formatFrameAge } from "@/utils/loopText";
 
 import LoopBarText from "./LoopBarText";
 
@@ -23,7 +23,7 @@ const FrameAge = () => {
         );
     }
 
-    const age = formatFrameAge(now - Date.parse(scanTime));
+    const age = formatReadingAge(now - Date.parse(scanTime));
     return isStale ? (
         <LoopBarText color="caution">{`Delayed · ${age}`}</LoopBarText>
     ) : (

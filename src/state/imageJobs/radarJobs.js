@@ -14,6 +14,7 @@ import {
 } from "@/state/selectors/radarSelectors";
 import { isLoaded } from "@/utils/frameList";
 import { planRadarImage } from "@/utils/geometry/radarPlan";
+import { getRadarScanExpiry } from "@/utils/radarSync";
 
 const selectRadarPlan = createSelector(
     [(state) => state.loops.radarRegion, selectView, (state) => state.loops.loopLength],
@@ -25,14 +26,6 @@ const selectRadarPlan = createSelector(
             maxPixelCount: env.RADAR_PIXEL_COUNT / (loopLength + 1)
         })
 );
-
-/** False when the server may have dropped the scan, and would send an empty image. */
-export const isRadarScanRetained = (loop, scanTime) => {
-    if (!loop.lastSuccessfulPoll) return false;
-    const ageAtPollMs = Date.parse(loop.frames.at(-1).scanTime) - Date.parse(scanTime);
-    const elapsedMs = Date.now() - Date.parse(loop.lastSuccessfulPoll);
-    return ageAtPollMs + elapsedMs <= env.RADAR_RETENTION_MS;
-};
 
 const loadRadarImage = async ({ image, isDownloadAllowed, frameLoader, signal }) => {
     const source = { url: image.url };
@@ -50,11 +43,12 @@ const createRadarJob = ({ frame, key, region, plan }) => {
     const run = async ({ dispatch, getState, services, mountImage, signal }) => {
         const { frameLoader, imageryService } = services;
         const url = imageryService.getRadarImageUrl({ region, scanTime, ...plan });
+        const expiresAt = getRadarScanExpiry(selectRadarLoop(getState()), scanTime);
 
         let hasFailed = false;
         const image = await loadRadarImage({
             image: { ...plan, url },
-            isDownloadAllowed: isRadarScanRetained(selectRadarLoop(getState()), scanTime),
+            isDownloadAllowed: Date.now() < expiresAt,
             frameLoader,
             signal
         }).catch((error) => {

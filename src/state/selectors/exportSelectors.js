@@ -1,9 +1,10 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { selectView } from "@/state/reducers/globeReducer";
+import { getRadarScanExpiry } from "@/utils/radarSync";
 
 import { selectLoadedFrames } from "./loopSelectors";
-import { selectShownRadarFrames } from "./radarSelectors";
+import { selectRadarLoop, selectShownRadarFrames } from "./radarSelectors";
 
 const selectRadarOptions = createSelector(
     [
@@ -15,13 +16,27 @@ const selectRadarOptions = createSelector(
         radarKey && { region, opacity: radarOpacity / 100 }
 );
 
+const selectRadarImages = createSelector(
+    [selectShownRadarFrames, selectRadarLoop],
+    (radarFrames, radarLoop) =>
+        radarFrames.map(
+            (frame) =>
+                frame && {
+                    scanTime: frame.scanTime,
+                    url: frame.url,
+                    bounds: frame.bounds,
+                    expiresAt: getRadarScanExpiry(radarLoop, frame.scanTime)
+                }
+        )
+);
+
 /** Everything that the globe shows, as the input of an export job. */
 export const selectExportSnapshot = createSelector(
     [
         (state) => state.globe,
         selectView,
         selectLoadedFrames,
-        selectShownRadarFrames,
+        selectRadarImages,
         selectRadarOptions,
         (state) => state.surroundings.backgroundFrame
     ],
@@ -29,7 +44,7 @@ export const selectExportSnapshot = createSelector(
         { layer, satellite, baseMap },
         view,
         frames,
-        radarFrames,
+        radarImages,
         radar,
         backgroundFrame
     ) => ({
@@ -38,8 +53,8 @@ export const selectExportSnapshot = createSelector(
         view,
         frames: frames.map((frame, index) => ({
             ...frame,
-            radarScanTime: radarFrames[index]?.scanTime ?? null,
-            radarFrame: radarFrames[index]
+            radarScanTime: radarImages[index]?.scanTime ?? null,
+            radarImage: radarImages[index]
         })),
         backgroundFrame: backgroundFrame?.localPath ? backgroundFrame : null,
         radar,
