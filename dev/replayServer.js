@@ -12,6 +12,7 @@ import { createImageryRoutes } from "./replay/createImageryRoutes.js";
 import { createPublisher } from "./replay/createPublisher.js";
 import { createRadarRoutes } from "./replay/createRadarRoutes.js";
 import { createThrottle } from "./replay/createThrottle.js";
+import { createWeatherRoutes } from "./replay/createWeatherRoutes.js";
 import { createErrorPage } from "./replay/errorResponses.js";
 import { readCaptures } from "./replay/readCaptures.js";
 import { sendResponse } from "./replay/sendResponse.js";
@@ -36,12 +37,21 @@ const loadCatalog = async ({
     return catalog;
 };
 
-const createRouter = ({ catalog, areListingsPadded }) => {
+const createRouter = ({
+    catalog,
+    directory,
+    weatherDirectory = directory,
+    areListingsPadded
+}) => {
     const routes = [
         createImageryRoutes({ catalog, areListingsPadded }),
         createArchiveRoutes({ catalog }),
         createRadarRoutes({ catalog })
     ];
+    if (weatherDirectory) {
+        const routeWeather = createWeatherRoutes({ directory: weatherDirectory });
+        routes.push((url) => routeWeather(url, url.origin));
+    }
     return async (url, requestHeaders) => {
         for (const route of routes) {
             const response = await route(url, requestHeaders);

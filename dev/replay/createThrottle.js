@@ -1,7 +1,7 @@
-import { setTimeout as sleep } from "node:timers/promises";
-
 // Timers fire late. Without this allowance, the link would be idle after every chunk.
 const TIMER_SLACK_MS = 5;
+
+const sleep = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
 /** Models one link that all responses share. Without settings, nothing is delayed. */
 export const createThrottle = (initialSettings) => {

@@ -1,6 +1,7 @@
 import { getAbiTimeFields } from "../../src/services/imagery/abiTime.js";
 import { getArchivePrefix } from "../../src/services/imagery/createArchiveClient.js";
 import { SECTOR_CODES } from "../../src/services/imagery/starPaths.js";
+import { wrapLongitude } from "../../src/utils/geometry/longitude.js";
 import { LAYERS } from "../../src/utils/layers.js";
 
 const formatAbiTime = (timeMs, hasSeconds) => {
@@ -8,9 +9,11 @@ const formatAbiTime = (timeMs, hasSeconds) => {
     return year + dayOfYear + hour + minute + (hasSeconds ? second : "");
 };
 
+const formatCoordinate = (degrees, [positiveSuffix, negativeSuffix]) =>
+    Math.round(Math.abs(degrees)) + (degrees < 0 ? negativeSuffix : positiveSuffix);
+
 const formatPosition = ({ lat, lon }) =>
-    `${Math.round(Math.abs(lat))}${lat < 0 ? "S" : "N"}-` +
-    `${Math.round(Math.abs(lon))}${lon < 0 ? "W" : "E"}-`;
+    `${formatCoordinate(lat, "NS")}-${formatCoordinate(wrapLongitude(lon), "EW")}-`;
 
 export const formatFileName = (frame) => {
     const { layer, timeMs, spacecraftNumber, nominalCenter, width, height } = frame;

@@ -5,11 +5,17 @@ import env from "../../../env.js";
 
 const RETRY_DELAY_FACTOR_MS = 250;
 
-const isRetryable = (error) => {
-    if (error.response) return axiosRetry.isRetryableError(error);
-    // In Node, a body above `maxContentLength` is an ERR_BAD_RESPONSE without a response.
-    return error.code !== AxiosError.ERR_BAD_RESPONSE && axiosRetry.isNetworkError(error);
-};
+// In Node, a body above `maxContentLength` fails with ERR_BAD_RESPONSE and no status.
+const FINAL_ERROR_CODES = [
+    AxiosError.ERR_CANCELED,
+    AxiosError.ECONNABORTED,
+    AxiosError.ERR_BAD_RESPONSE
+];
+
+const isRetryable = (error) =>
+    error.response?.status >= 300
+        ? axiosRetry.isRetryableError(error)
+        : !FINAL_ERROR_CODES.includes(error.code);
 
 const createTimeoutError = (url, timeoutMs) =>
     new AxiosError(`GET ${url} exceeded timeoutMs ${timeoutMs}`, AxiosError.ECONNABORTED);
