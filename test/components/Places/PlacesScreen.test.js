@@ -18,6 +18,11 @@ jest.mock("expo-router", () => ({
     useIsFocused: () => true
 }));
 
+// Metro resolves this entry point. Jest's has gesture callbacks that are not worklets.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+    jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable")
+);
+
 const CURRENT = { tempC: 25.6, text: "Partly cloudy", icon: "partly-cloudy-day" };
 
 let store;
