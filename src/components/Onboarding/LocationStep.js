@@ -1,0 +1,51 @@
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { useEffect, useState } from "react";
+import { AccessibilityInfo } from "react-native";
+import { useDispatch } from "react-redux";
+
+import Button from "@/components/Common/Button";
+import { requestLocation } from "@/state/reducers/locationReducer";
+import { settingsChanged } from "@/state/reducers/settingsReducer";
+
+import InfoCard from "./InfoCard";
+import OnboardingPage from "./OnboardingPage";
+
+const TITLE = "See your own sky";
+
+const LocationStep = () => {
+    const dispatch = useDispatch();
+    const [isPrompting, setIsPrompting] = useState(false);
+
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(TITLE);
+    }, []);
+
+    const finishOnboarding = () => dispatch(settingsChanged({ onboarded: true }));
+
+    const handleAllow = async () => {
+        setIsPrompting(true);
+        await dispatch(requestLocation());
+        finishOnboarding();
+    };
+
+    return (
+        <OnboardingPage
+            title={TITLE}
+            subtitle="Allow location to open the globe where you are, or drop a pin anywhere."
+            hasLocationMarker
+            card={
+                <InfoCard
+                    icon={ShieldCheck}
+                    iconColor="accent"
+                    title="Never linked to you"
+                    message="Only your coordinates leave this phone, and only to get a forecast."
+                />
+            }
+        >
+            <Button label="Allow" isDisabled={isPrompting} onPress={handleAllow} />
+            <Button label="Not now" variant="plain" onPress={finishOnboarding} />
+        </OnboardingPage>
+    );
+};
+
+export default LocationStep;
