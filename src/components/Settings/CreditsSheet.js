@@ -1,5 +1,4 @@
 import { openBrowserAsync } from "expo-web-browser";
-import ExternalLink from "lucide-react-native/icons/external-link";
 import { useDispatch } from "react-redux";
 
 import Button from "@/components/Common/Button";
@@ -7,7 +6,7 @@ import Sheet from "@/components/Common/Sheet";
 import { noticeShown } from "@/state/reducers/noticesReducer";
 import { colors } from "@/theme";
 
-import DetailRow from "./DetailRow";
+import CreditRow from "./CreditRow";
 import SettingsSection from "./SettingsSection";
 import { CREDIT_SECTIONS } from "./credits";
 
@@ -35,13 +34,10 @@ const CreditsSheet = ({ isOpen, onClose }) => {
             {CREDIT_SECTIONS.map(({ title, credits }) => (
                 <SettingsSection key={title} title={title}>
                     {credits.map(({ name, description, url }) => (
-                        <DetailRow
+                        <CreditRow
                             key={name}
-                            role="link"
-                            title={name}
+                            name={name}
                             description={description}
-                            icon={ExternalLink}
-                            iconColor="secondaryText"
                             onPress={() => openLink(url)}
                         />
                     ))}

@@ -1,15 +1,12 @@
-import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
-import Card from "@/components/Common/Card";
+import OptionList from "@/components/Common/OptionList";
 import SettingRow from "@/components/Common/SettingRow";
 import Sheet from "@/components/Common/Sheet";
 import { settingsChanged } from "@/state/reducers/settingsReducer";
 import { LAYERS } from "@/utils/layers";
-
-import DetailRow from "./DetailRow";
 
 const DESCRIPTIONS = {
     conus: "The continental US, every 5 minutes",
@@ -18,6 +15,12 @@ const DESCRIPTIONS = {
     meso1: "A close-up that follows storms, every minute",
     meso2: "A second close-up, every minute"
 };
+
+const LAYER_OPTIONS = Object.entries(LAYERS).map(([layer, { name }]) => ({
+    value: layer,
+    label: name,
+    description: DESCRIPTIONS[layer]
+}));
 
 const DefaultLayerRow = () => {
     const dispatch = useDispatch();
@@ -43,20 +46,12 @@ const DefaultLayerRow = () => {
                 title="Default layer"
                 subtitle="What the globe shows when you open Skyspool"
             >
-                <Card hasSeparators role="radiogroup" aria-label="Default layer">
-                    {Object.entries(LAYERS).map(([layer, { name }]) => (
-                        <DetailRow
-                            key={layer}
-                            role="radio"
-                            aria-checked={layer === defaultLayer}
-                            title={name}
-                            description={DESCRIPTIONS[layer]}
-                            icon={layer === defaultLayer ? Check : null}
-                            iconColor="accent"
-                            onPress={() => selectLayer(layer)}
-                        />
-                    ))}
-                </Card>
+                <OptionList
+                    label="Default layer"
+                    options={LAYER_OPTIONS}
+                    value={defaultLayer}
+                    onChange={selectLayer}
+                />
             </Sheet>
         </>
     );

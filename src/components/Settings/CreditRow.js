@@ -1,23 +1,19 @@
+import ExternalLink from "lucide-react-native/icons/external-link";
 import { StyleSheet, View } from "react-native";
 
 import AppText from "@/components/Common/AppText";
 import Touchable from "@/components/Common/Touchable";
 import { colors, spacing } from "@/theme";
 
-const ICON_SIZE = 18;
-
-/** A pressable row with two lines. `iconColor` is a key of `colors`. */
-const DetailRow = ({ title, description, icon: Icon, iconColor, ...props }) => (
-    <Touchable style={styles.row} {...props}>
+const CreditRow = ({ name, description, onPress }) => (
+    <Touchable role="link" onPress={onPress} style={styles.row}>
         <View style={styles.text}>
-            <AppText>{title}</AppText>
+            <AppText variant="label">{name}</AppText>
             <AppText variant="secondary" color="secondaryText">
                 {description}
             </AppText>
         </View>
-        <View style={styles.icon}>
-            {Icon && <Icon size={ICON_SIZE} color={colors[iconColor]} />}
-        </View>
+        <ExternalLink size={18} color={colors.secondaryText} />
     </Touchable>
 );
 
@@ -28,8 +24,7 @@ const styles = StyleSheet.create({
         gap: spacing.medium,
         paddingVertical: spacing.medium
     },
-    text: { flex: 1 },
-    icon: { width: ICON_SIZE }
+    text: { flex: 1 }
 });
 
-export default DetailRow;
+export default CreditRow;
