@@ -1,27 +1,23 @@
 import { once } from "node:events";
-import { statSync } from "node:fs";
-import path from "node:path";
 
 import { spawnExpoCli } from "./expoCli.js";
 
 const DEFAULT_PORT = "8081";
 
-const startReplay = async (directory) => {
-    if (!directory || !statSync(directory, { throwIfNoEntry: false })?.isDirectory()) {
-        console.error("Usage: npm run dev:replay -- <existing directory of frames>");
-        process.exit(1);
-    }
+const startReplay = async (replayArguments) => {
+    // Imported on demand, because the server loads native image libraries.
+    const { parseReplayArguments } = await import("./replay/parseReplayArguments.js");
     const { startReplayServer } = await import("./replayServer.js");
-    const server = await startReplayServer({
-        directory: path.resolve(directory),
-        port: Number(process.env.REPLAY_PORT ?? 0)
-    });
-    console.log(`Replaying ${directory} at ${server.url}`);
+
+    const options = parseReplayArguments(replayArguments);
+    const port = Number(process.env.REPLAY_PORT ?? 0);
+    const server = await startReplayServer({ ...options, port });
+    console.log(`Replaying ${options.directory} at ${server.url}`);
     return server;
 };
 
-const [mode, directory] = process.argv.slice(2);
-const replayServer = mode === "replay" ? await startReplay(directory) : null;
+const [mode, ...replayArguments] = process.argv.slice(2);
+const replayServer = mode === "replay" ? await startReplay(replayArguments) : null;
 
 const expoProcess = spawnExpoCli(
     ["start", "--web", "--port", process.env.PORT ?? DEFAULT_PORT],
