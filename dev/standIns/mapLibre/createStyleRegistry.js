@@ -83,7 +83,8 @@ export const createStyleRegistry = (glMap) => {
 
     glMap.once("style.load", () => {
         isActive = true;
-        applyChanges();
+        // maplibre-gl would swallow an error thrown inside this event.
+        queueMicrotask(applyChanges);
     });
     glMap.once("remove", () => {
         isActive = false;
