@@ -5,7 +5,7 @@ import { createRequestQueue } from "@/utils/createRequestQueue";
 import { MINUTE_MS } from "@/utils/localTime";
 
 import { connectivityChanged } from "./networkReducer";
-import { devicePlaceMoved, placeDeleted, selectPlaceById } from "./placesReducer";
+import { devicePlaceMoved, placeRemoved, selectPlaceById } from "./placesReducer";
 
 export const MAX_CONCURRENT_PLACE_COUNT = 3;
 export const RETRY_DELAY_MS = 5 * MINUTE_MS;
@@ -86,7 +86,7 @@ const slice = createSlice({
                     (request) => delete request.failedAt
                 );
             })
-            .addMatcher(isAnyOf(placeDeleted, devicePlaceMoved), (state, { payload }) => {
+            .addMatcher(isAnyOf(placeRemoved, devicePlaceMoved), (state, { payload }) => {
                 const placeId = payload.id ?? payload;
                 delete state.caches[placeId];
                 delete state.requests[placeId];
