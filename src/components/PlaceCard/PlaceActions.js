@@ -1,24 +1,21 @@
 import Earth from "lucide-react-native/icons/earth";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import AppText from "@/components/Common/AppText";
 import IconButton from "@/components/Common/IconButton";
 import Touchable from "@/components/Common/Touchable";
-import NameSheet from "@/components/Places/NameSheet";
 import { cameraRequested } from "@/state/reducers/globeReducer";
-import { deletePlace, renamePlace } from "@/state/reducers/placesReducer";
+import { deletePlace } from "@/state/reducers/placesReducer";
 import { TOUCH_TARGET_SIZE, colors, radii, spacing } from "@/theme";
 
 const PLACE_ZOOM = 5;
 
-/** The callbacks run after the action itself, and dismiss the card. */
-const PlaceActions = ({ place, onShowOnGlobe, onDelete }) => {
+/** `onShowOnGlobe` and `onDelete` run after the action itself, and dismiss the card. */
+const PlaceActions = ({ place, onRename, onShowOnGlobe, onDelete }) => {
     const dispatch = useDispatch();
-    const [isRenaming, setIsRenaming] = useState(false);
 
     const handleShowOnGlobe = () => {
         dispatch(cameraRequested({ lat: place.lat, lon: place.lon, zoom: PLACE_ZOOM }));
@@ -38,19 +35,8 @@ const PlaceActions = ({ place, onShowOnGlobe, onDelete }) => {
                     Show on globe
                 </AppText>
             </Touchable>
-            <IconButton
-                icon={Pencil}
-                label="Rename"
-                onPress={() => setIsRenaming(true)}
-            />
+            <IconButton icon={Pencil} label="Rename" onPress={onRename} />
             <IconButton icon={Trash} label="Delete" onPress={handleDelete} />
-            <NameSheet
-                isOpen={isRenaming}
-                title="Rename place"
-                initialName={place.name}
-                onSave={(name) => dispatch(renamePlace({ id: place.id, name }))}
-                onClose={() => setIsRenaming(false)}
-            />
         </View>
     );
 };

@@ -18,7 +18,7 @@ import WeatherStatus from "./WeatherStatus";
 const CLOCK_INTERVAL_MS = MINUTE_MS / 4;
 
 /** The content of the sheet and of the pushed screen. Only the sheet has `onClose`. */
-const PlaceCard = ({ place, onClose, onShowOnGlobe, onDelete }) => {
+const PlaceCard = ({ place, onClose, onRename, onShowOnGlobe, onDelete }) => {
     const now = useNow(CLOCK_INTERVAL_MS);
     const placeWeather = usePlaceWeather(place, { isUrgent: true });
     const { weather, status, timeZone } = placeWeather;
@@ -33,6 +33,7 @@ const PlaceCard = ({ place, onClose, onShowOnGlobe, onDelete }) => {
             )}
             <PlaceActions
                 place={place}
+                onRename={onRename}
                 onShowOnGlobe={onShowOnGlobe}
                 onDelete={onDelete}
             />

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
+import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -11,6 +12,7 @@ import useRetainedPlace from "@/hooks/useRetainedPlace";
 import { TOUCH_TARGET_SIZE, colors, spacing } from "@/theme";
 
 import PlaceCard from "./PlaceCard";
+import RenameSheet from "./RenameSheet";
 
 // `dismissTo` also works after a deep link, when there is no screen to go back to.
 const showPlaces = () => router.dismissTo("/places");
@@ -19,6 +21,7 @@ const showGlobe = () => router.dismissTo("/");
 const PlaceScreen = () => {
     const { id } = useLocalSearchParams();
     const place = useRetainedPlace(id);
+    const [isRenaming, setIsRenaming] = useState(false);
     const insets = useSafeAreaInsets();
 
     if (place?.id !== id) {
@@ -53,10 +56,16 @@ const PlaceScreen = () => {
             >
                 <PlaceCard
                     place={place}
+                    onRename={() => setIsRenaming(true)}
                     onShowOnGlobe={showGlobe}
                     onDelete={showPlaces}
                 />
             </ScrollView>
+            <RenameSheet
+                place={place}
+                isOpen={isRenaming}
+                onClose={() => setIsRenaming(false)}
+            />
         </View>
     );
 };

@@ -1,0 +1,20 @@
+import { useDispatch } from "react-redux";
+
+import NameSheet from "@/components/Places/NameSheet";
+import { renamePlace } from "@/state/reducers/placesReducer";
+
+const RenameSheet = ({ place, isOpen, onClose }) => {
+    const dispatch = useDispatch();
+
+    return (
+        <NameSheet
+            isOpen={isOpen}
+            title="Rename place"
+            initialName={place.name}
+            onSave={(name) => dispatch(renamePlace({ id: place.id, name }))}
+            onClose={onClose}
+        />
+    );
+};
+
+export default RenameSheet;
