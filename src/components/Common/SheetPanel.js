@@ -33,7 +33,7 @@ const SheetPanel = ({
     return (
         <View
             role="dialog"
-            aria-modal
+            aria-modal={isOpen}
             aria-label={title}
             onAccessibilityEscape={onClose}
             style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}

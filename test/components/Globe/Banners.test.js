@@ -1,0 +1,133 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import Banners from "@/components/Globe/Banners";
+import {
+    cameraStopped,
+    layerFlightSkipped,
+    layerSelected
+} from "@/state/reducers/globeReducer";
+import { radarToggled } from "@/state/reducers/loopsReducer";
+import { connectivityChanged } from "@/state/reducers/networkReducer";
+
+import {
+    MINUTE_MS,
+    advanceTime,
+    createDevice,
+    installFakeClock,
+    launchLoops
+} from "../../support/launchLoops";
+
+installFakeClock();
+
+const launchBanners = (actions, device) =>
+    launchLoops({ element: <Banners />, actions, device });
+
+const createFailingDevice = (failingLayer) => {
+    const device = createDevice();
+    device.feed.overrideListing = ({ layer }) =>
+        layer === failingLayer ? Promise.reject(new Error("Status 500")) : undefined;
+    return device;
+};
+
+const stopAt = (lat, lon) => cameraStopped({ lat, lon, zoom: 5, bearing: 0 });
+
+const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
+
+test("a healthy loop has no banner", async () => {
+    await launchBanners([radarToggled()]);
+
+    expect(screen.queryByRole("alert")).toBeNull();
+});
+
+test("offline with a loop says that the saved loop plays", async () => {
+    await launchBanners([connectivityChanged(false)]);
+
+    expect(screen.getByRole("alert")).toHaveTextContent(
+        "You’re offline. Playing the last saved loop."
+    );
+});
+
+test("offline with nothing saved says when the loop will load", async () => {
+    await launchBanners([connectivityChanged(false)], createFailingDevice("conus"));
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/will load when you reconnect/);
+});
+
+test("Try again recovers from a failed first load", async () => {
+    const app = await launchBanners([], createFailingDevice("conus"));
+    app.feed.overrideListing = () => undefined;
+
+    pressButton("Try again");
+    await advanceTime(5000);
+
+    expect(screen.queryByRole("alert")).toBeNull();
+});
+
+test("three failed polls are reported while the held loop plays", async () => {
+    const app = await launchBanners();
+    app.feed.overrideListing = () => Promise.reject(new Error("Status 500"));
+
+    await advanceTime(15 * MINUTE_MS);
+
+    expect(screen.getByRole("alert")).toHaveTextContent("Couldn’t get new images.");
+});
+
+test("an unavailable sector is named", async () => {
+    await launchBanners(
+        [layerSelected({ layer: "meso2" })],
+        createFailingDevice("meso2")
+    );
+
+    expect(screen.getByRole("alert")).toHaveTextContent(
+        "Mesoscale 2 isn’t available right now."
+    );
+});
+
+test("a radar failure is not presented as no rain", async () => {
+    await launchBanners([radarToggled()], createFailingDevice("radar"));
+
+    expect(screen.getByRole("alert")).toHaveTextContent(
+        "Radar didn’t load. Rain may be missing."
+    );
+});
+
+test("a view outside radar coverage says so", async () => {
+    await launchBanners([radarToggled(), stopAt(16, -99)]);
+
+    expect(screen.getByText("Radar doesn’t cover this area.")).toBeOnTheScreen();
+});
+
+test("a view over Anchorage offers the West full disk in one tap", async () => {
+    const app = await launchBanners([stopAt(61.2, -149.9)]);
+
+    pressButton("Show full disk");
+
+    expect(app.select((state) => state.globe.layer)).toBe("west_full");
+});
+
+test("a view just east of West's US sector offers GOES-East in one tap", async () => {
+    const app = await launchBanners([stopAt(32, -106)]);
+
+    pressButton("Use GOES-East");
+
+    expect(app.select((state) => state.globe)).toMatchObject({
+        layer: "conus",
+        satellite: "east"
+    });
+});
+
+test("a view that neither satellite sees offers the way back", async () => {
+    await launchBanners([stopAt(20, 80)]);
+
+    expect(screen.getByRole("button", { name: "Go to the US" })).toBeOnTheScreen();
+});
+
+test("a sector that is off screen offers a flight to it", async () => {
+    await launchBanners([
+        layerSelected({ layer: "meso1" }),
+        layerFlightSkipped(),
+        stopAt(0, -60)
+    ]);
+
+    expect(screen.getByRole("button", { name: "Go there" })).toBeOnTheScreen();
+});
