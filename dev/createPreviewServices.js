@@ -5,6 +5,7 @@ import { createImageryService } from "@/services/imagery/createImageryService";
 import { createWeatherService } from "@/services/weather/createWeatherService";
 
 import { createFakeWeatherService } from "../test/support/createFakeWeatherService";
+import { fetchSample } from "./samples/fetchSample";
 import { createFakeFileSystem } from "./standIns/createFakeFileSystem";
 import { createFakeImageryService } from "./standIns/createFakeImageryService";
 import { createFakeLocationService } from "./standIns/createFakeLocationService";
@@ -43,7 +44,10 @@ const createProviderServices = (options) => {
 
 /** Each stand-in receives the entry of `options` that has its service's name. */
 export const createPreviewServices = (options) => {
-    const fileSystem = createFakeFileSystem(options.fileSystem);
+    const fileSystem = createFakeFileSystem({
+        fetchResponse: fetchSample,
+        ...options.fileSystem
+    });
     const frameRenderer = createPreviewRenderer();
 
     return {
