@@ -2,19 +2,23 @@ import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import { shallowEqual, useDispatch, useSelector } from "react-redux";
 
-import { selectPlacesInView } from "@/state/selectors/pinSelectors";
+import { selectIsLoopStarting, selectPlacesInView } from "@/state/selectors/pinSelectors";
 import { refreshPlacesInSeries } from "@/state/thunks/placeWeatherThunks";
 import { MINUTE_MS } from "@/utils/localTime";
 
 import useIsForeground from "./useIsForeground";
 
-/** Keeps the temperatures of the pins in view fresh, with one request at a time. */
+/**
+ * Keeps the temperatures of the pins in view fresh. It loads one Place at a time, and
+ * leaves the connection to the first satellite frames.
+ */
 const usePinWeather = () => {
     const dispatch = useDispatch();
     const places = useSelector(selectPlacesInView, shallowEqual);
     const isOnline = useSelector((state) => state.network.isOnline);
+    const isLoopStarting = useSelector(selectIsLoopStarting);
     const isFocused = useIsFocused();
-    const isEnabled = useIsForeground() && isFocused && isOnline;
+    const isEnabled = useIsForeground() && isFocused && isOnline && !isLoopStarting;
 
     useEffect(() => {
         if (!isEnabled) return;

@@ -6,6 +6,8 @@ import { isLocationInView } from "@/utils/geometry/camera";
 import { createPointFeatures, formatPinLabel } from "@/utils/pinFeatures";
 import { formatCurrentTemperature } from "@/utils/placeSummary";
 
+import { selectHasLoop, selectLoop } from "./loopSelectors";
+
 const createOptionalPoint = (location) => createPointFeatures(location ? [location] : []);
 
 export const selectLocationFeatures = createSelector(
@@ -39,3 +41,12 @@ export const selectPlacesInView = createSelector(
     (places, view) =>
         places.filter((place) => view !== null && isLocationInView(view, place))
 );
+
+/** True while the satellite loop still waits for its listing or its first two frames. */
+export const selectIsLoopStarting = (state) => {
+    const { lastPoll, frames } = selectLoop(state);
+    return (
+        !selectHasLoop(state) &&
+        (lastPoll === null || frames.some(({ status }) => status === "pending"))
+    );
+};

@@ -1,0 +1,111 @@
+import { createNumberedPlaces, createPlaces } from "../support/createPlaces";
+import { openApp } from "./support/openApp";
+import { waitUntil } from "./support/waitUntil";
+
+const ROW_HEIGHT = 94;
+const SHORT_SWIPE = [-100, 0];
+const LONG_SWIPE = [-280, 0];
+
+let app;
+
+const getRow = (name) => app.page.getByRole("button", { name: new RegExp(`^${name},`) });
+
+const getRowNames = async () => {
+    const labels = await app.page
+        .getByRole("button", { name: /local time/ })
+        .evaluateAll((rows) => rows.map((row) => row.ariaLabel));
+    return labels.map((label) => label.split(",")[0]);
+};
+
+const waitForRowNames = (expectedNames) =>
+    waitUntil(async () => String(await getRowNames()) === String(expectedNames), {
+        description: `the rows ${expectedNames}`
+    });
+
+const openPlaces = async (places = createPlaces(["Home", "Farm", "Cabin"])) => {
+    app = await openApp({ route: "/places", storedData: { places } });
+    await getRow(places[0].name).getByText("°").waitFor();
+};
+
+const swipeRow = async (name, delta) => {
+    const { x, y, width, height } = await getRow(name).boundingBox();
+    await app.touch.drag([x + width - 20, y + height / 2], delta);
+};
+
+const waitForRowOffset = (name, expectedX) =>
+    waitUntil(
+        async () => Math.round((await getRow(name).boundingBox()).x) === expectedX,
+        {
+            description: `row ${name} to rest at x = ${expectedX}`
+        }
+    );
+
+test("check 11: a swiped Place is removed and stays gone after a relaunch", async () => {
+    await openPlaces();
+
+    await swipeRow("Farm", LONG_SWIPE);
+    await waitForRowNames(["Home", "Cabin"]);
+    await app.relaunch({ route: "/places" });
+
+    await getRow("Home").waitFor();
+    expect(await getRowNames()).toEqual(["Home", "Cabin"]);
+});
+
+test("a short swipe reveals a button that deletes the Place", async () => {
+    await openPlaces();
+    await swipeRow("Farm", SHORT_SWIPE);
+    await waitForRowOffset("Farm", -76);
+
+    await app.touch.tap(app.page.getByText("Delete", { exact: true }).nth(1));
+
+    await waitForRowNames(["Home", "Cabin"]);
+});
+
+test("swiping a second row closes the first", async () => {
+    await openPlaces();
+    await swipeRow("Farm", SHORT_SWIPE);
+    await waitForRowOffset("Farm", -76);
+
+    await swipeRow("Home", SHORT_SWIPE);
+
+    await waitForRowOffset("Farm", 16);
+});
+
+test("Undo restores a deleted Place at its position", async () => {
+    await openPlaces();
+    await swipeRow("Farm", LONG_SWIPE);
+
+    await app.page.getByRole("button", { name: "Undo" }).tap();
+
+    await waitForRowNames(["Home", "Farm", "Cabin"]);
+    await waitForRowOffset("Farm", 16);
+});
+
+test("a held row is dragged to a position that survives a relaunch", async () => {
+    await openPlaces();
+
+    await app.touch.drag(getRow("Home"), [0, 2 * ROW_HEIGHT], { holdMs: 1000 });
+    await waitForRowNames(["Farm", "Cabin", "Home"]);
+    await app.relaunch({ route: "/places" });
+
+    await getRow("Home").waitFor();
+    expect(await getRowNames()).toEqual(["Farm", "Cabin", "Home"]);
+});
+
+test("a tap on a row opens its card", async () => {
+    await openPlaces();
+
+    await app.touch.tap(getRow("Farm"));
+
+    await app.page.waitForURL("**/place/place-1");
+});
+
+test("rows below the screen load their weather once they are scrolled to", async () => {
+    await openPlaces(createNumberedPlaces(50));
+    await getRow("Place 7").getByText("°").waitFor();
+    expect((await app.getState()).weather.caches).not.toHaveProperty("place-11");
+
+    await app.touch.drag([195, 700], [0, -550]);
+
+    await getRow("Place 12").getByText("°").waitFor();
+});
