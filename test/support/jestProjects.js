@@ -17,8 +17,13 @@ const REACT_NATIVE_PACKAGES =
 const nodeProject = {
     ...commonOptions,
     testEnvironment: "node",
-    transform: { "\\.(m?js|ts)$": "babel-jest" },
-    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES}|@shopify|expo/)`]
+    transform: {
+        "\\.(m?js|ts)$": "babel-jest",
+        "\\.ttf$": "jest-expo/src/preset/assetFileTransformer.js"
+    },
+    transformIgnorePatterns: [
+        `/node_modules/(?!${ES_MODULE_PACKAGES}|@shopify|@expo-google-fonts|expo/)`
+    ]
 };
 
 const componentProject = {

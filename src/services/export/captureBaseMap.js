@@ -1,10 +1,10 @@
 import { toByteArray } from "base64-js";
 
 import env from "@/env";
+import { throwIfAborted } from "@/utils/abort";
 import { wrapLongitude } from "@/utils/geometry/longitude";
 import { createSnapshotStyle } from "@/utils/mapStyle";
-
-import { throwIfAborted } from "./exportErrors";
+import { applyTimeout } from "@/utils/timeout";
 
 const TILE_SIZE = 512;
 
@@ -46,21 +46,13 @@ const getFlatWorldCamera = (view) => {
 
 // A snapshot cannot be cancelled, and on Android a failed one never settles.
 const waitForSnapshot = (snapshotPromise, signal) => {
-    let timer;
-    let handleAbort;
-    return new Promise((resolve, reject) => {
-        const timeoutMs = env.SNAPSHOT_TIMEOUT_MS;
-        timer = setTimeout(
-            () => reject(new Error(`createImage timed out after ${timeoutMs} ms`)),
-            timeoutMs
+    const abortPromise = new Promise((_, reject) => {
+        signal.addEventListener("abort", () =>
+            reject(new Error("The snapshot was aborted by its signal"))
         );
-        handleAbort = () => reject(new Error("The snapshot's signal is aborted"));
-        signal.addEventListener("abort", handleAbort);
-        snapshotPromise.then(resolve, reject);
-    }).finally(() => {
-        clearTimeout(timer);
-        signal.removeEventListener("abort", handleAbort);
     });
+    const firstPromise = Promise.race([snapshotPromise, abortPromise]);
+    return applyTimeout(firstPromise, env.SNAPSHOT_TIMEOUT_MS);
 };
 
 /** Resolves the PNG bytes of the vector layers below and above the imagery. */

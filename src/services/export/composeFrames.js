@@ -1,7 +1,8 @@
 import captionFont from "@expo-google-fonts/roboto/500Medium/Roboto_500Medium.ttf";
 
+import { throwIfAborted } from "@/utils/abort";
+
 import { formatCaption } from "./caption";
-import { throwIfAborted } from "./exportErrors";
 
 /** Writes one JPEG per planned frame into directory, and resolves their URIs in order. */
 export const composeFrames = async ({

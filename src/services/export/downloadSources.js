@@ -1,6 +1,7 @@
 import pLimit from "p-limit";
 
-import { throwIfAborted } from "./exportErrors";
+import { throwIfAborted } from "@/utils/abort";
+
 import { estimateByteCount } from "./planSources";
 
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 3;

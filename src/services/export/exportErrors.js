@@ -33,7 +33,3 @@ export const getErrorReason = (error) => {
 };
 
 export const getErrorMessage = (reason) => ERROR_MESSAGES[reason];
-
-export const throwIfAborted = (signal) => {
-    if (signal.aborted) throw new Error("The export's signal is aborted");
-};

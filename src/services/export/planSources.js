@@ -20,7 +20,15 @@ const selectFrameSource = ({ frame, view, maxSourceWidth }) => {
 };
 
 const planRadar = ({ frame, radar, view, imageryService }) => {
-    if (!radar || !frame.radarScanTime) return null;
+    if (!radar || !frame.radarImage) return null;
+    const { scanTime, url: cachedUrl, bounds, expiresAt } = frame.radarImage;
+
+    // For a scan that it no longer lists, the server returns an empty image, which would
+    // look like no rain.
+    if (Date.now() >= expiresAt) {
+        return { source: { url: cachedUrl }, bounds, opacity: radar.opacity };
+    }
+
     const plan = planRadarImage({
         region: radar.region,
         view,
@@ -28,7 +36,7 @@ const planRadar = ({ frame, radar, view, imageryService }) => {
     });
     const url = imageryService.getRadarImageUrl({
         region: radar.region,
-        scanTime: frame.radarScanTime,
+        scanTime,
         ...plan
     });
     return { source: { url }, bounds: plan.bounds, opacity: radar.opacity };

@@ -1,9 +1,11 @@
 import { fromByteArray } from "base64-js";
 
+import { throwIfAborted } from "@/utils/abort";
+
 import { captureBaseMap } from "./captureBaseMap";
 import { composeFrames } from "./composeFrames";
 import { downloadSources } from "./downloadSources";
-import { ExportError, throwIfAborted } from "./exportErrors";
+import { ExportError } from "./exportErrors";
 import { formatVideoFileName, removeDirectory } from "./exportFiles";
 import { planSources } from "./planSources";
 import { getBitRate, getSmallerVideoSize, getVideoSize } from "./videoFormat";

@@ -114,12 +114,16 @@ export const startExport = () => async (dispatch, getState, services) => {
     await dispatch(shareVideo());
 };
 
-const abortActiveJob = (createAction) => (dispatch, getState) => {
-    const job = selectExportJob(getState());
-    if (!isJobActive(job)) return;
-    dispatch(createAction(job.id));
-    controllersByJobId.get(job.id)?.abort();
-};
+// The job removes its directory too, but only after its current step has returned.
+const abortActiveJob =
+    (createAction) =>
+    async (dispatch, getState, { fileSystem }) => {
+        const job = selectExportJob(getState());
+        if (!isJobActive(job)) return;
+        dispatch(createAction(job.id));
+        controllersByJobId.get(job.id).abort();
+        await removeDirectory(fileSystem, getJobDirectory(fileSystem, job.id));
+    };
 
 export const cancelExport = () => abortActiveJob((id) => exportCancelled({ id }));
 
