@@ -5,12 +5,15 @@ import {
     spacing,
     typography
 } from "../../theme.js";
+import { getViewBounds } from "../../utils/geometry/camera.js";
 import { toWholeBuffer } from "./imageBytes.js";
 import {
-    createBaseMapPass,
-    createGlobeMercatorPass,
-    createGlobeScanPass
+    createGlobeScanPass,
+    createRadarPass,
+    createSnapshotPass,
+    createWorldMapPass
 } from "./passes.js";
+import { isScanOpaque } from "./scanMask.js";
 import { createScene, disposeScene, encodeScene } from "./worklets/composition.js";
 
 const JPEG_QUALITY = 92;
@@ -45,17 +48,19 @@ export const createComposer = async (
 ) => {
     const output = { view, width: widthPx, height: heightPx };
     const { belowBytes, aboveBytes, isFlat } = baseMap;
+    const createBaseMapPass = isFlat ? createWorldMapPass : createSnapshotPass;
+    const viewBounds = getViewBounds(view);
     const style = getCaptionStyle(output);
     const scene = await runWorklet(createScene, {
         width: widthPx,
         height: heightPx,
         spaceColor: colors.space,
         underlayPasses: [
-            createBaseMapPass({ bytes: belowBytes, isFlat }, output),
+            createBaseMapPass(belowBytes, output),
             background &&
                 createGlobeScanPass(background, output, BACKGROUND_FRAME_OPACITY)
         ].filter(Boolean),
-        overlayPasses: [createBaseMapPass({ bytes: aboveBytes, isFlat }, output)],
+        overlayPasses: [createBaseMapPass(aboveBytes, output)],
         fontBytes: toWholeBuffer(fontBytes)
     });
 
@@ -65,9 +70,10 @@ export const createComposer = async (
             if (disposal) throw new Error("composeFrame was called after dispose");
             return runWorklet(encodeScene, {
                 scene,
+                isUnderlayVisible: !isScanOpaque({ ...scan, bounds: viewBounds }),
                 passes: [
                     createGlobeScanPass(scan, output),
-                    radar && createGlobeMercatorPass(radar, output)
+                    radar && createRadarPass(radar, output)
                 ].filter(Boolean),
                 caption: caption ? { ...caption, style } : null,
                 quality: JPEG_QUALITY

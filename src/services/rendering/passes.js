@@ -1,11 +1,16 @@
-import { clampLocation, getBoundsCenter } from "../../utils/geometry/bounds.js";
+import {
+    clampLocation,
+    getBoundsCenter,
+    getPerimeter
+} from "../../utils/geometry/bounds.js";
 import { getCamera } from "../../utils/geometry/camera.js";
-import { getViewingGeometry } from "../../utils/geometry/footprint.js";
+import { getFootprintRing, getViewingGeometry } from "../../utils/geometry/footprint.js";
 import { toRadians } from "../../utils/geometry/math.js";
 import { getMercatorSize, getMercatorY } from "../../utils/geometry/mercator.js";
 import { SATELLITES } from "../../utils/layers.js";
 import { validateImageBytes } from "./imageBytes.js";
 import { getScanMask } from "./scanMask.js";
+import { getGlobeRect, getRingRect } from "./screenRects.js";
 import {
     MERCATOR_TO_GLOBE,
     SCAN_TO_GLOBE,
@@ -13,9 +18,9 @@ import {
     STRETCH_TO_OUTPUT
 } from "./shaders.js";
 
-// A pass is plain data that describes one image drawn onto the output:
-// { bytes, sksl, uniforms, opacity, drawnWidth }. `drawnWidth` is the image's width in
-// output pixels at the scale where it is drawn. Passes are built on the JavaScript thread.
+// A pass is plain data, built on the JavaScript thread, that describes one image drawn
+// into `rect` of the output: { bytes, sksl, uniforms, rect, opacity, drawnWidth }.
+// `drawnWidth` is the whole image's width in output pixels, or null for no mipmaps.
 
 const WORLD_BOUNDS = { n: 85.051129, s: -85.051129, e: 180, w: -180 };
 
@@ -59,6 +64,7 @@ export const createMercatorScanPass = (scan, { bounds, width, height }) => {
             mercatorOrigin: [toRadians(bounds.w - satelliteLon), getMercatorY(bounds.n)],
             mercatorPerPixel: [size.width / width, -size.height / height]
         },
+        rect: { x: 0, y: 0, width, height },
         opacity: 1,
         drawnWidth: getScanWidthInEarthRadii(scan, nearest) * pixelsPerEarthRadius
     };
@@ -67,6 +73,7 @@ export const createMercatorScanPass = (scan, { bounds, width, height }) => {
 /** Draws a scan on the globe. `output` is { view, width, height }. */
 export const createGlobeScanPass = (scan, output, opacity = 1) => {
     const { view, width } = output;
+    const footprint = getFootprintRing(scan).map(([lon, lat]) => ({ lat, lon }));
     const pixelsPerEarthRadius = (getCamera(view).radius * width) / view.width;
     return {
         bytes: validateImageBytes(scan.sourceBytes),
@@ -75,40 +82,51 @@ export const createGlobeScanPass = (scan, output, opacity = 1) => {
             ...getScanUniforms(scan),
             ...getGlobeUniforms(output, SATELLITES[scan.satellite].lon)
         },
+        rect: getRingRect(output, footprint),
         opacity,
         drawnWidth: getScanWidthInEarthRadii(scan, view) * pixelsPerEarthRadius
     };
 };
 
-/** Draws a Web Mercator image on the globe, without mipmaps, as the live map does. */
-export const createGlobeMercatorPass = ({ bytes, bounds, opacity }, output) => {
+const getMercatorUniforms = (bounds, output) => {
     const halfWidth = getMercatorSize(bounds).width / 2;
     return {
-        bytes: validateImageBytes(bytes),
-        sksl: MERCATOR_TO_GLOBE,
-        uniforms: {
-            mercatorRect: [
-                -halfWidth,
-                getMercatorY(bounds.n),
-                halfWidth,
-                getMercatorY(bounds.s)
-            ],
-            extendsToPoles: bounds === WORLD_BOUNDS ? 1 : 0,
-            ...getGlobeUniforms(output, getBoundsCenter(bounds).lon)
-        },
-        opacity,
-        drawnWidth: null
+        mercatorRect: [
+            -halfWidth,
+            getMercatorY(bounds.n),
+            halfWidth,
+            getMercatorY(bounds.s)
+        ],
+        ...getGlobeUniforms(output, getBoundsCenter(bounds).lon)
     };
 };
 
-/** Draws a base map snapshot: a flat world map, or else a picture of the view itself. */
-export const createBaseMapPass = ({ bytes, isFlat }, output) =>
-    isFlat
-        ? createGlobeMercatorPass({ bytes, bounds: WORLD_BOUNDS, opacity: 1 }, output)
-        : {
-              bytes: validateImageBytes(bytes),
-              sksl: STRETCH_TO_OUTPUT,
-              uniforms: { outputSize: [output.width, output.height] },
-              opacity: 1,
-              drawnWidth: output.width
-          };
+/** Draws a Web Mercator image on the globe, without mipmaps, as the live map does. */
+export const createRadarPass = ({ bytes, bounds, opacity }, output) => ({
+    bytes: validateImageBytes(bytes),
+    sksl: MERCATOR_TO_GLOBE,
+    uniforms: { ...getMercatorUniforms(bounds, output), extendsToPoles: 0 },
+    rect: getRingRect(output, getPerimeter(bounds)),
+    opacity,
+    drawnWidth: null
+});
+
+/** Wraps a snapshot of the flat world map around the globe. */
+export const createWorldMapPass = (bytes, output) => ({
+    bytes: validateImageBytes(bytes),
+    sksl: MERCATOR_TO_GLOBE,
+    uniforms: { ...getMercatorUniforms(WORLD_BOUNDS, output), extendsToPoles: 1 },
+    rect: getGlobeRect(output),
+    opacity: 1,
+    drawnWidth: null
+});
+
+/** Scales a snapshot of the view itself to the output. */
+export const createSnapshotPass = (bytes, { width, height }) => ({
+    bytes: validateImageBytes(bytes),
+    sksl: STRETCH_TO_OUTPUT,
+    uniforms: { outputSize: [width, height] },
+    rect: { x: 0, y: 0, width, height },
+    opacity: 1,
+    drawnWidth: width
+});

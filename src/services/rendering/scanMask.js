@@ -1,13 +1,11 @@
+import { getPerimeter } from "../../utils/geometry/bounds.js";
 import { getScanAngles } from "../../utils/geometry/fixedGrid.js";
 import { FADE_START_ANGLE, getNadirAngle } from "../../utils/geometry/footprint.js";
-import { divideRange } from "../../utils/geometry/math.js";
 import { LAYERS } from "../../utils/layers.js";
 
 // Fractions of the source image's width
 const SECTOR_FEATHER = 0.015;
 const FULL_DISK_FEATHER = 0.006;
-
-const STEPS_PER_EDGE = 8;
 
 /** Returns the shader's mask uniforms, in fractions of the source image. */
 export const getScanMask = ({ layer, extent }) => {
@@ -24,17 +22,6 @@ export const getScanMask = ({ layer, extent }) => {
         feather: [feather, feather * aspectRatio]
     };
 };
-
-const getPerimeter = ({ n, s, e, w }) => [
-    ...divideRange(w, e, STEPS_PER_EDGE).flatMap((lon) => [
-        { lat: n, lon },
-        { lat: s, lon }
-    ]),
-    ...divideRange(s, n, STEPS_PER_EDGE).flatMap((lat) => [
-        { lat, lon: w },
-        { lat, lon: e }
-    ])
-];
 
 /** Returns true when no mask or fade reaches into `bounds`, so its image needs no alpha. */
 export const isScanOpaque = ({ layer, satellite, extent, bounds }) => {

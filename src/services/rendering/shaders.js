@@ -53,10 +53,23 @@ uniform float2 imageSize;
 uniform float4 mercatorRect; // left, top, right and bottom, in radians
 uniform float extendsToPoles;
 
+// x = 2 atan(t.x) and y = 2 atanh(t.y). The built-in atan and log can be off by several
+// pixels at zoom 10, so both angles are halved until a short series is exact.
+float2 getMercator(float3 normal) {
+    const float2 SIGNS = float2(1, -1);
+    float cosLat = length(normal.xy);
+    float2 t = float2(
+        normal.x > 0 ? normal.y / (cosLat + normal.x) : (cosLat - normal.x) / (normal.y + 1e-12),
+        normal.z / (1 + cosLat));
+    for (int halving = 0; halving < 3; halving++) {
+        t /= 1 + sqrt(abs(1 + SIGNS * t * t));
+    }
+    float2 squares = SIGNS * t * t;
+    return 16 * t * (1 - squares * (1.0 / 3 - squares * (1.0 / 5 - squares / 7)));
+}
+
 half4 sampleImage(float3 normal) {
-    float2 mercator = float2(
-        atan(normal.y, normal.x),
-        sign(normal.z) * log((1 + abs(normal.z)) / max(length(normal.xy), 1e-6)));
+    float2 mercator = getMercator(normal);
     float2 position = (mercator - mercatorRect.xy) / (mercatorRect.zw - mercatorRect.xy);
     float2 isInside = step(abs(position - 0.5), float2(0.5));
     return image.eval(position * imageSize)

@@ -1,7 +1,8 @@
 import { wrapLongitude } from "./longitude.js";
-import { clampValue } from "./math.js";
+import { clampValue, divideRange } from "./math.js";
 
 const TOLERANCE_DEGREES = 1e-6;
+const STEPS_PER_EDGE = 8;
 
 /** Returns the equivalent of `lon` that is within 180° of `referenceLon`. */
 export const unwrapLongitude = (lon, referenceLon) =>
@@ -22,6 +23,18 @@ export const getEnclosingBounds = (locations) => {
     const offset = 360 * Math.round((wrapLongitude(centerLon) - centerLon) / 360);
     return { n: Math.max(...lats), s: Math.min(...lats), e: e + offset, w: w + offset };
 };
+
+/** Returns locations along the four edges, in no particular order. */
+export const getPerimeter = ({ n, s, e, w }) => [
+    ...divideRange(w, e, STEPS_PER_EDGE).flatMap((lon) => [
+        { lat: n, lon },
+        { lat: s, lon }
+    ]),
+    ...divideRange(s, n, STEPS_PER_EDGE).flatMap((lat) => [
+        { lat, lon: w },
+        { lat, lon: e }
+    ])
+];
 
 export const clampLocation = ({ lat, lon }, { n, s, e, w }) => ({
     lat: clampValue(lat, s, n),

@@ -1,10 +1,10 @@
 import { runWithDisposal } from "./drawing.js";
 
-/** Draws the caption on a rounded plate in the lower left corner of `rect`. */
+/** Draws the caption on a rounded plate in the lower left corner of an image of `size`. */
 export const drawCaption = (
     { Skia },
     canvas,
-    rect,
+    size,
     { typeface, style, title, subtitle }
 ) => {
     "worklet";
@@ -25,10 +25,10 @@ export const drawCaption = (
         const width = textWidth + 2 * style.paddingX;
         const height =
             style.title.lineHeight + style.subtitle.lineHeight + 2 * style.paddingY;
-        const scale = Math.min(1, (rect.width - 2 * style.marginX) / width);
+        const scale = Math.min(1, (size.width - 2 * style.marginX) / width);
 
         canvas.save();
-        canvas.translate(style.marginX, rect.height - style.marginY - height * scale);
+        canvas.translate(style.marginX, size.height - style.marginY - height * scale);
         canvas.scale(scale, scale);
         canvas.drawRRect(
             { rect: { x: 0, y: 0, width, height }, rx: style.radius, ry: style.radius },

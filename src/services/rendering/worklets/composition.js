@@ -18,8 +18,7 @@ export const createScene = (graphics, request) => {
             width: request.width,
             height: request.height,
             color,
-            draw: (canvas, rect) =>
-                passes.forEach((pass) => drawPass(graphics, canvas, rect, pass)),
+            draw: (canvas) => passes.forEach((pass) => drawPass(graphics, canvas, pass)),
             convert: (image) => image.makeNonTextureImage()
         });
     const createTypeface = (track) => {
@@ -42,17 +41,18 @@ export const createScene = (graphics, request) => {
 };
 
 /** Draws the passes between the scene's two images and returns a JPEG file. */
-export const encodeScene = (graphics, { scene, passes, caption, quality }) => {
+export const encodeScene = (graphics, request) => {
     "worklet";
+    const { scene, isUnderlayVisible, passes, caption, quality } = request;
+    const size = { width: scene.underlay.width(), height: scene.underlay.height() };
     return renderImage(graphics, {
-        width: scene.underlay.width(),
-        height: scene.underlay.height(),
-        draw: (canvas, rect) => {
-            canvas.drawImage(scene.underlay, 0, 0);
-            passes.forEach((pass) => drawPass(graphics, canvas, rect, pass));
+        ...size,
+        draw: (canvas) => {
+            if (isUnderlayVisible) canvas.drawImage(scene.underlay, 0, 0);
+            passes.forEach((pass) => drawPass(graphics, canvas, pass));
             canvas.drawImage(scene.overlay, 0, 0);
             if (caption) {
-                drawCaption(graphics, canvas, rect, {
+                drawCaption(graphics, canvas, size, {
                     ...caption,
                     typeface: scene.typeface
                 });

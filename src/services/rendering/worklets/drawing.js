@@ -19,7 +19,7 @@ export const runWithDisposal = (action) => {
     }
 };
 
-export const drawPass = (graphics, canvas, rect, pass) => {
+export const drawPass = (graphics, canvas, pass) => {
     "worklet";
     const { Skia, FilterMode, MipmapMode, TileMode } = graphics;
     runWithDisposal((track) => {
@@ -51,21 +51,20 @@ export const drawPass = (graphics, canvas, rect, pass) => {
         paint.setAntiAlias(false);
         paint.setAlphaf(pass.opacity);
         paint.setShader(track(effect.makeShaderWithChildren(values, [imageShader])));
-        canvas.drawRect(rect, paint);
+        canvas.drawRect(pass.rect, paint);
     });
 };
 
-/** Calls `draw(canvas, rect)` on a surface of `color` and returns `convert(snapshot)`. */
+/** Calls `draw(canvas)` on a surface of `color` and returns `convert(snapshot)`. */
 export const renderImage = (graphics, { width, height, color, draw, convert }) => {
     "worklet";
     return runWithDisposal((track) => {
         const surface = track(graphics.createSurface(width, height));
         if (!surface) throw new Error(`Cannot create a ${width}x${height} surface`);
 
-        const rect = { x: 0, y: 0, width, height };
         const canvas = surface.getCanvas();
         canvas.clear(graphics.Skia.Color(color ?? "transparent"));
-        draw(canvas, rect);
+        draw(canvas);
         surface.flush();
         const result = convert(track(surface.makeImageSnapshot()));
         if (!result) throw new Error(`Cannot read back a ${width}x${height} surface`);
@@ -79,7 +78,7 @@ export const encodePass = (graphics, { pass, width, height, format, quality }) =
     return renderImage(graphics, {
         width,
         height,
-        draw: (canvas, rect) => drawPass(graphics, canvas, rect, pass),
+        draw: (canvas) => drawPass(graphics, canvas, pass),
         convert: (image) => image.encodeToBytes(graphics.ImageFormat[format], quality)
     });
 };
