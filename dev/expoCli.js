@@ -24,6 +24,8 @@ const spawnExpoCli = (cliArguments, { environment, stdio = "inherit" } = {}) => 
             ...process.env,
             EXPO_OFFLINE: "1",
             EXPO_NO_TELEMETRY: "1",
+            // Without this, `expo start` downloads React Native DevTools even offline.
+            EXPO_UNSTABLE_HEADLESS: "1",
             ...environment
         },
         stdio

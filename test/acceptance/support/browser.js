@@ -54,6 +54,12 @@ export const openContext = async (contextOptions) => {
             message.type() === "error" && /\w*Error: /.test(message.text());
         if (isLoggedError) errors.push(message.text());
     });
+    context.on("response", (response) => {
+        const isScript = response.request().resourceType() === "script";
+        if (isScript && response.status() >= 400) {
+            errors.push(`Script ${response.url()} has status ${response.status()}`);
+        }
+    });
     context.on("request", (request) => {
         if (isExternalUrl(request.url())) errors.push(`Blocked ${request.url()}`);
     });
