@@ -47,6 +47,20 @@ export const getTemperatureRange = (days) => {
     return { minC: Math.min(...temperatures), maxC: Math.max(...temperatures) };
 };
 
+const hasMentionedPop = (period) => period?.pop >= MIN_MENTIONED_POP;
+
+/** Returns a day's one-line `summary`, and its highest `pop` or null when it is dry. */
+export const summarizeForecastDay = ({ day, night }) => {
+    const wetPeriods = [day, night].filter(hasMentionedPop);
+    const isWetOnlyAtNight = day && !hasMentionedPop(day) && hasMentionedPop(night);
+    return {
+        summary: isWetOnlyAtNight
+            ? `${night.shortForecast} at night`
+            : (day ?? night).shortForecast,
+        pop: wetPeriods.length > 0 ? Math.max(...wetPeriods.map(({ pop }) => pop)) : null
+    };
+};
+
 /** Returns "high 81°" or "low 64°", or null without a temperature. */
 export const formatPeriodTemperature = ({ isDaytime, tempC }, tempUnit) =>
     tempC === null
@@ -57,8 +71,7 @@ const describePeriod = (period, tempUnit) => {
     const parts = [
         period.shortForecast,
         formatPeriodTemperature(period, tempUnit),
-        period.pop >= MIN_MENTIONED_POP &&
-            `${Math.round(period.pop)}% chance of precipitation`
+        hasMentionedPop(period) && `${Math.round(period.pop)}% chance of precipitation`
     ];
     return `${period.isDaytime ? "Day" : "Night"}: ${parts.filter(Boolean).join(", ")}.`;
 };

@@ -1,7 +1,8 @@
 import {
     describeForecastDay,
     getForecastDays,
-    getTemperatureRange
+    getTemperatureRange,
+    summarizeForecastDay
 } from "@/utils/forecastDays";
 import { HOUR_MS } from "@/utils/localTime";
 
@@ -72,3 +73,16 @@ test("a day's description names both periods and a notable chance", () => {
         "Today. Day: Cloudy, high 0°. Night: Cloudy, low 1°, 20% chance of precipitation."
     );
 });
+
+test.each([
+    [0, null, { summary: "Cloudy", pop: null }],
+    [30, 70, { summary: "Cloudy", pop: 70 }],
+    [10, 70, { summary: "Showers at night", pop: 70 }]
+])(
+    "a day with chances of %s and %s is summarized as %j",
+    (dayPop, nightPop, expectedSummary) => {
+        const day = { shortForecast: "Cloudy", pop: dayPop };
+        const night = { shortForecast: "Showers", pop: nightPop };
+        expect(summarizeForecastDay({ day, night })).toEqual(expectedSummary);
+    }
+);

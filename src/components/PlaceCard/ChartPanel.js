@@ -18,7 +18,7 @@ const ChartPanel = ({ title, summary, sentence, children }) => (
 );
 
 const styles = StyleSheet.create({
-    panel: { gap: spacing.tiny },
+    panel: { gap: spacing.tiny, paddingVertical: spacing.medium },
     header: {
         flexDirection: "row",
         flexWrap: "wrap",

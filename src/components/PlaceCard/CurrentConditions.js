@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
         justifyContent: "space-between",
         columnGap: spacing.small
     },
-    reading: { flexDirection: "row", alignItems: "center" },
+    reading: { flexDirection: "row", gap: spacing.tiny, alignItems: "center" },
     details: { flexShrink: 1 },
     detail: { textAlign: "right" }
 });

@@ -8,8 +8,7 @@ import { useSelector } from "react-redux";
 import AppText from "@/components/Common/AppText";
 import Touchable from "@/components/Common/Touchable";
 import { colors, spacing } from "@/theme";
-import { describeForecastDay } from "@/utils/forecastDays";
-import { MIN_MENTIONED_POP } from "@/utils/rainOutlook";
+import { describeForecastDay, summarizeForecastDay } from "@/utils/forecastDays";
 
 import ForecastFigures from "./ForecastFigures";
 import PeriodDetail from "./PeriodDetail";
@@ -19,7 +18,7 @@ const ForecastRow = ({ forecastDay, scale }) => {
     const tempUnit = useSelector((state) => state.settings.tempUnit);
     const [isExpanded, setIsExpanded] = useState(false);
     const periods = [day, night].filter(Boolean);
-    const maxPop = Math.max(...periods.map(({ pop }) => pop ?? 0));
+    const { summary, pop } = summarizeForecastDay(forecastDay);
     const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
     return (
@@ -45,13 +44,13 @@ const ForecastRow = ({ forecastDay, scale }) => {
                         color="secondaryText"
                         style={styles.summary}
                     >
-                        {periods[0].shortForecast}
+                        {summary}
                     </AppText>
-                    {maxPop >= MIN_MENTIONED_POP && (
+                    {pop !== null && (
                         <View style={styles.chance}>
                             <Droplet size={13} color={colors.accent} />
                             <AppText variant="secondaryLabel" color="accent">
-                                {Math.round(maxPop)}%
+                                {Math.round(pop)}%
                             </AppText>
                         </View>
                     )}

@@ -28,7 +28,7 @@ const ForecastSkeleton = () => (
 );
 
 const styles = StyleSheet.create({
-    chart: { gap: spacing.medium },
+    chart: { gap: spacing.medium, paddingVertical: spacing.medium },
     row: {
         height: 66,
         flexDirection: "row",

@@ -31,7 +31,7 @@ const RainLine = ({ hours, peak, timeZone, width, height }) => {
                     <Line
                         key={pop}
                         x1={MARGIN.left}
-                        x2={width}
+                        x2={width - MARGIN.right}
                         y1={getY({ pop })}
                         y2={getY({ pop })}
                         stroke={colors.separator}
