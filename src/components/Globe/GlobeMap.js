@@ -11,6 +11,7 @@ import { requestPinOnGlobe } from "@/state/thunks/cameraThunks";
 import { createMapStyle } from "@/utils/mapStyle";
 
 import AccessibleGlobe from "./AccessibleGlobe";
+import GlobePlaceholder from "./GlobePlaceholder";
 import ImageLayers from "./ImageLayers";
 import SectorOutlines from "./SectorOutlines";
 
@@ -64,6 +65,7 @@ const GlobeMap = ({ baseMap, isVisible }) => {
                     </>
                 )}
             </Map>
+            {!isStyleLoaded && <GlobePlaceholder />}
         </AccessibleGlobe>
     );
 };

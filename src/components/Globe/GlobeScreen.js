@@ -18,6 +18,7 @@ import { colors } from "@/theme";
 
 import BottomControls from "./BottomControls";
 import GlobeMap from "./GlobeMap";
+import GlobePlaceholder from "./GlobePlaceholder";
 import TopControls from "./TopControls";
 
 const GlobeScreen = () => {
@@ -53,7 +54,11 @@ const GlobeScreen = () => {
 
     return (
         <View style={styles.screen} onLayout={handleLayout}>
-            {baseMap && <GlobeMap baseMap={baseMap} isVisible={isVisible} />}
+            {baseMap ? (
+                <GlobeMap baseMap={baseMap} isVisible={isVisible} />
+            ) : (
+                <GlobePlaceholder />
+            )}
             <BottomControls onShare={() => setIsExportOpen(true)} />
             <TopControls />
             <PinSheets />
