@@ -6,7 +6,7 @@ import { assertImageSize, assertNativeLimit } from "./nativeLimits";
 // maplibre-gl never passes file: URLs to a custom protocol, so they get this prefix.
 const FILE_PREFIX = "device://";
 const PMTILES_PREFIX = "pmtiles://";
-const TILE_PATH_PATTERN = /\/\d+\/\d+\/\d+$/;
+const TILE_PATH_PATTERN = /\/\d+\/\d+\/\d+\.\w+$/;
 
 export const transformRequest = (url) => ({
     url: url.startsWith("file:///") ? `${FILE_PREFIX}${url}` : url
