@@ -6,8 +6,6 @@ import earthImage from "@/assets/onboarding-earth.jpg";
 import { colors, radii, spacing } from "@/theme";
 
 const MIN_SIZE = 120;
-const HALO_SIZE = 44;
-const DOT_SIZE = 18;
 
 const EarthImage = ({ hasLocationMarker = false }) => {
     const [size, setSize] = useState(0);
@@ -41,11 +39,10 @@ const styles = StyleSheet.create({
     image: { width: "100%", height: "100%" },
     halo: {
         position: "absolute",
-        left: "43%",
-        top: "18%",
-        width: HALO_SIZE,
-        height: HALO_SIZE,
-        margin: -HALO_SIZE / 2,
+        left: "36%",
+        top: "12%",
+        width: "12%",
+        height: "12%",
         alignItems: "center",
         justifyContent: "center",
         borderWidth: 1.5,
@@ -54,9 +51,9 @@ const styles = StyleSheet.create({
         backgroundColor: colors.backdrop
     },
     dot: {
-        width: DOT_SIZE,
-        height: DOT_SIZE,
-        borderWidth: 3,
+        width: "46%",
+        height: "46%",
+        borderWidth: 2,
         borderColor: colors.text,
         borderRadius: radii.pill,
         backgroundColor: colors.accent

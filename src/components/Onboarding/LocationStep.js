@@ -38,7 +38,7 @@ const LocationStep = () => {
                     icon={ShieldCheck}
                     iconColor="accent"
                     title="Never linked to you"
-                    message="Only your coordinates leave this phone, and only to get a forecast."
+                    message="Your location leaves this phone only to get a forecast, with no name or ID."
                 />
             }
         >

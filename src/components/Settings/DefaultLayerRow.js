@@ -9,11 +9,11 @@ import { settingsChanged } from "@/state/reducers/settingsReducer";
 import { LAYERS } from "@/utils/layers";
 
 const DESCRIPTIONS = {
-    conus: "The continental US, every 5 minutes",
-    east_full: "The Americas and the Atlantic, every 10 minutes",
-    west_full: "The Pacific, Alaska and Hawaii, every 10 minutes",
-    meso1: "A close-up that follows storms, every minute",
-    meso2: "A second close-up, every minute"
+    conus: "Continental US, every 5 min",
+    east_full: "Americas and Atlantic, every 10 min",
+    west_full: "Pacific and Alaska, every 10 min",
+    meso1: "Storm close-up, every minute",
+    meso2: "Second close-up, every minute"
 };
 
 const LAYER_OPTIONS = Object.entries(LAYERS).map(([layer, { name }]) => ({

@@ -15,7 +15,7 @@ const STATUSES = {
     },
     denied: {
         label: "Not allowed",
-        footer: "To center the globe on you, allow location in your phone’s settings."
+        footer: "Allow it in your phone’s settings to center on you."
     },
     undetermined: {
         label: "Not asked yet",
