@@ -12,6 +12,9 @@ const GRADIENT_PATTERN =
 // The original raindrops are too dark for the app's background.
 const RAINDROP_COLOR = "#0A5AD4";
 
+// The original snowflakes vanish at the size of a forecast row.
+const SNOWFLAKE_PATTERN = /(id="Snowflake \d"[^>]*? fill=("[^"]+"))/g;
+
 const { resolve } = createRequire(import.meta.url);
 
 const replaceGradients = (svg) =>
@@ -23,6 +26,7 @@ const replaceGradients = (svg) =>
 // Every clip path of these icons is the whole canvas.
 const simplifySvg = (svg) =>
     replaceGradients(svg)
+        .replace(SNOWFLAKE_PATTERN, '$1 stroke=$2 stroke-width="1.5"')
         .replace(/<defs>.*<\/defs>/s, "")
         .replace(/ (id|clip-path|xmlns)="[^"]*"/g, "")
         .replace(/\d+\.\d{3,}/g, (number) => String(Number(Number(number).toFixed(2))))

@@ -1,28 +1,34 @@
 import { StyleSheet } from "react-native";
 
 import AppText from "@/components/Common/AppText";
+import useCardLayout from "@/hooks/useCardLayout";
+import { typography } from "@/theme";
 
-const WIDTH = 56;
-const HEIGHT = 18;
+const BASE_WIDTH = 48;
 
-/** A label centered on `x` and `y`, or starting at `x`. It grows only as far as it fits. */
-const ChartLabel = ({ x, y, isCentered = false, color = "secondaryText", children }) => (
-    <AppText
-        variant="caption"
-        color={color}
-        maxFontSizeMultiplier={1.25}
-        style={[
-            styles.label,
-            { top: y - HEIGHT / 2, left: isCentered ? x - WIDTH / 2 : x },
-            isCentered && styles.centered
-        ]}
-    >
-        {children}
-    </AppText>
-);
+/** A label whose middle is at `y`, and whose start or center is at `x`. */
+const ChartLabel = ({ x, y, isCentered = false, color = "secondaryText", children }) => {
+    const { fontScale } = useCardLayout();
+    const width = BASE_WIDTH * fontScale;
+    const top = y - (typography.caption.lineHeight * fontScale) / 2;
+
+    return (
+        <AppText
+            variant="caption"
+            color={color}
+            style={[
+                styles.label,
+                { top, left: isCentered ? x - width / 2 : x, width },
+                isCentered && styles.centered
+            ]}
+        >
+            {children}
+        </AppText>
+    );
+};
 
 const styles = StyleSheet.create({
-    label: { position: "absolute", width: WIDTH, lineHeight: HEIGHT },
+    label: { position: "absolute" },
     centered: { textAlign: "center" }
 });
 

@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 
 import AppText from "@/components/Common/AppText";
 import env from "@/env";
+import useCardLayout from "@/hooks/useCardLayout";
 import { spacing } from "@/theme";
 import { formatReadingAge } from "@/utils/localTime";
 import { formatTemperature, formatWind } from "@/utils/units";
@@ -25,6 +26,8 @@ const getWindText = ({ windKph, windDirection }, windUnit) => {
 const CurrentConditions = ({ current, now }) => {
     const tempUnit = useSelector((state) => state.settings.tempUnit);
     const windUnit = useSelector((state) => state.settings.windUnit);
+    const { isNarrow, isCramped } = useCardLayout();
+    const detailStyle = !isCramped && styles.detail;
     const details = [
         getWindText(current, windUnit),
         current.humidity !== null && `Humidity ${Math.round(current.humidity)}%`
@@ -32,21 +35,21 @@ const CurrentConditions = ({ current, now }) => {
 
     return (
         <View accessible testID="current-conditions">
-            <View style={styles.row}>
+            <View style={!isCramped && styles.row}>
                 <View style={styles.reading}>
                     <AppText variant="temperature">
                         {formatTemperature(current.tempC, tempUnit)}
                     </AppText>
-                    <WeatherIcon icon={current.icon} size={72} />
+                    <WeatherIcon icon={current.icon} size={isNarrow ? 56 : 72} />
                 </View>
-                <View style={styles.details}>
+                <View style={!isCramped && styles.details}>
                     {Boolean(current.text) && (
-                        <AppText variant="label" style={styles.detail}>
+                        <AppText variant="label" style={detailStyle}>
                             {current.text}
                         </AppText>
                     )}
                     {details.map((detail) => (
-                        <AppText key={detail} color="secondaryText" style={styles.detail}>
+                        <AppText key={detail} color="secondaryText" style={detailStyle}>
                             {detail}
                         </AppText>
                     ))}
@@ -62,13 +65,11 @@ const CurrentConditions = ({ current, now }) => {
 const styles = StyleSheet.create({
     row: {
         flexDirection: "row",
-        flexWrap: "wrap",
         alignItems: "center",
-        justifyContent: "space-between",
         columnGap: spacing.small
     },
     reading: { flexDirection: "row", gap: spacing.tiny, alignItems: "center" },
-    details: { flexShrink: 1 },
+    details: { flex: 1 },
     detail: { textAlign: "right" }
 });
 

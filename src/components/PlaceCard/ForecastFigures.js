@@ -36,7 +36,7 @@ const ForecastFigures = ({ day, night, scale, tempUnit }) => (
 const styles = StyleSheet.create({
     figures: { flexDirection: "row", alignItems: "center", marginRight: -spacing.tiny },
     icon: { width: ICON_SIZE, height: ICON_SIZE },
-    temperature: { minWidth: 38, textAlign: "center" }
+    temperature: { minWidth: 38, paddingHorizontal: 3, textAlign: "center" }
 });
 
 export default ForecastFigures;

@@ -7,6 +7,7 @@ import { useSelector } from "react-redux";
 
 import AppText from "@/components/Common/AppText";
 import Touchable from "@/components/Common/Touchable";
+import useCardLayout from "@/hooks/useCardLayout";
 import { colors, spacing } from "@/theme";
 import { describeForecastDay, summarizeForecastDay } from "@/utils/forecastDays";
 
@@ -17,6 +18,7 @@ const ForecastRow = ({ forecastDay, scale }) => {
     const { label, day, night } = forecastDay;
     const tempUnit = useSelector((state) => state.settings.tempUnit);
     const [isExpanded, setIsExpanded] = useState(false);
+    const { isCramped } = useCardLayout();
     const periods = [day, night].filter(Boolean);
     const { summary, pop } = summarizeForecastDay(forecastDay);
     const Chevron = isExpanded ? ChevronUp : ChevronDown;
@@ -38,11 +40,15 @@ const ForecastRow = ({ forecastDay, scale }) => {
                         tempUnit={tempUnit}
                     />
                 </View>
-                <View style={styles.secondLine}>
+                <View style={[styles.secondLine, isCramped && styles.wrappingLine]}>
                     <AppText
                         variant="secondary"
                         color="secondaryText"
-                        style={styles.summary}
+                        style={
+                            isCramped && pop !== null
+                                ? styles.fullWidthSummary
+                                : styles.summary
+                        }
                     >
                         {summary}
                     </AppText>
@@ -74,7 +80,9 @@ const styles = StyleSheet.create({
         justifyContent: "space-between"
     },
     secondLine: { flexDirection: "row", alignItems: "center", gap: spacing.small },
+    wrappingLine: { flexWrap: "wrap", justifyContent: "space-between", rowGap: 0 },
     summary: { flex: 1 },
+    fullWidthSummary: { width: "100%" },
     chance: { flexDirection: "row", alignItems: "center", gap: 2 }
 });
 

@@ -1,28 +1,35 @@
 import { area, curveMonotoneX, line } from "d3-shape";
 import Svg, { Circle, Line, Path } from "react-native-svg";
 
+import useCardLayout from "@/hooks/useCardLayout";
 import { colors } from "@/theme";
 import { formatLocalHour } from "@/utils/localTime";
 
 import ChartLabel from "./ChartLabel";
 
-const MARGIN = { top: 18, right: 6, bottom: 20, left: 40 };
 const GRID_POPS = [0, 50, 100];
-const LABEL_INTERVAL_HOURS = 6;
-const LABEL_OFFSET = 13;
 
 const hasPop = ({ pop }) => pop !== null;
 
 const RainLine = ({ hours, peak, timeZone, width, height }) => {
-    const hourWidth = (width - MARGIN.left - MARGIN.right) / (hours.length - 1);
-    const baseline = height - MARGIN.bottom;
-    const getX = ({ index }) => MARGIN.left + index * hourWidth;
-    const getY = ({ pop }) => baseline - (pop / 100) * (baseline - MARGIN.top);
+    const { fontScale, isCramped } = useCardLayout();
+    const margin = {
+        top: 20 * fontScale,
+        right: 6,
+        bottom: 20 * fontScale,
+        left: 38 * fontScale
+    };
+    const labelOffset = 13 * fontScale;
+    const labelIntervalHours = isCramped ? 12 : 6;
+    const hourWidth = (width - margin.left - margin.right) / (hours.length - 1);
+    const baseline = height - margin.bottom;
+    const getX = ({ index }) => margin.left + index * hourWidth;
+    const getY = ({ pop }) => baseline - (pop / 100) * (baseline - margin.top);
     const linePath = line(getX, getY).defined(hasPop).curve(curveMonotoneX)(hours);
     const areaPath = area(getX, baseline, getY).defined(hasPop).curve(curveMonotoneX)(
         hours
     );
-    const labelledHours = hours.filter(({ index }) => index % LABEL_INTERVAL_HOURS === 0);
+    const labelledHours = hours.filter(({ index }) => index % labelIntervalHours === 0);
 
     return (
         <>
@@ -30,8 +37,8 @@ const RainLine = ({ hours, peak, timeZone, width, height }) => {
                 {GRID_POPS.map((pop) => (
                     <Line
                         key={pop}
-                        x1={MARGIN.left}
-                        x2={width - MARGIN.right}
+                        x1={margin.left}
+                        x2={width - margin.right}
                         y1={getY({ pop })}
                         y2={getY({ pop })}
                         stroke={colors.separator}
@@ -59,7 +66,7 @@ const RainLine = ({ hours, peak, timeZone, width, height }) => {
                 <ChartLabel
                     key={hour.index}
                     x={getX(hour)}
-                    y={baseline + LABEL_OFFSET}
+                    y={baseline + labelOffset}
                     isCentered={hour.index > 0}
                 >
                     {hour.index === 0 ? "Now" : formatLocalHour(hour.time, timeZone)}
@@ -67,8 +74,8 @@ const RainLine = ({ hours, peak, timeZone, width, height }) => {
             ))}
             {peak && (
                 <ChartLabel
-                    x={getX(peak)}
-                    y={getY(peak) - LABEL_OFFSET}
+                    x={Math.min(getX(peak), width - labelOffset)}
+                    y={getY(peak) - labelOffset}
                     isCentered={peak.index > 0}
                     color="text"
                 >

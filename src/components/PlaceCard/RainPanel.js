@@ -1,12 +1,14 @@
+import useCardLayout from "@/hooks/useCardLayout";
 import { getRainOutlook } from "@/utils/rainOutlook";
 
 import ChartArea from "./ChartArea";
 import ChartPanel from "./ChartPanel";
 import RainLine from "./RainLine";
 
-const CHART_HEIGHT = 96;
+const BASE_HEIGHT = 96;
 
 const RainPanel = ({ weather: { hourlyPop, periods }, timeZone, now }) => {
+    const height = BASE_HEIGHT * useCardLayout().fontScale;
     const outlook = getRainOutlook({ hourlyPop, periods, timeZone, now });
     if (!outlook) {
         return (
@@ -21,14 +23,14 @@ const RainPanel = ({ weather: { hourlyPop, periods }, timeZone, now }) => {
     const { title, summary, sentence, hours, peak } = outlook;
     return (
         <ChartPanel title={title} summary={summary} sentence={sentence}>
-            <ChartArea height={CHART_HEIGHT} testID="rain-chart">
+            <ChartArea height={height} testID="rain-chart">
                 {(width) => (
                     <RainLine
                         hours={hours}
                         peak={peak}
                         timeZone={timeZone}
                         width={width}
-                        height={CHART_HEIGHT}
+                        height={height}
                     />
                 )}
             </ChartArea>

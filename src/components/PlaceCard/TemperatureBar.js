@@ -1,6 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import useCardLayout from "@/hooks/useCardLayout";
 import { colors, radii } from "@/theme";
 
 const HEIGHT = 5;
@@ -8,7 +9,7 @@ const GRADIENT_COLORS = [colors.coolTemperature, colors.sun];
 
 /** Draws `range` within `scale`. Both are { minC, maxC }, or null without temperatures. */
 const TemperatureBar = ({ range, scale }) => {
-    const width = useWindowDimensions().width < 360 ? 30 : 68;
+    const width = useCardLayout().isNarrow ? 30 : 68;
     const getX = (tempC) =>
         ((tempC - scale.minC) / (scale.maxC - scale.minC || 1)) * (width - HEIGHT);
 

@@ -48,7 +48,7 @@ const getMessage = (props) => {
             icon: CloudAlert,
             isCaution: true,
             title,
-            message: "The weather service is having trouble.",
+            message: "Couldn’t get the full forecast.",
             onRetry: props.refresh
         };
     }
