@@ -40,6 +40,13 @@ const waitForRowOffset = (name, expectedX) =>
         }
     );
 
+// A lifted row is scaled up, which moves its left edge into the gutter.
+const dragRow = (name, deltaY) =>
+    app.touch.drag(getRow(name), [0, deltaY], {
+        holdUntil: () => waitUntil(async () => (await getRow(name).boundingBox()).x < 15),
+        holdMs: 200
+    });
+
 test("check 11: a swiped Place is removed and stays gone after a relaunch", async () => {
     await openPlaces();
 
@@ -84,12 +91,22 @@ test("Undo restores a deleted Place at its position", async () => {
 test("a held row is dragged to a position that survives a relaunch", async () => {
     await openPlaces();
 
-    await app.touch.drag(getRow("Home"), [0, 2 * ROW_HEIGHT], { holdMs: 1000 });
+    await dragRow("Home", 1.8 * ROW_HEIGHT);
     await waitForRowNames(["Farm", "Cabin", "Home"]);
     await app.relaunch({ route: "/places" });
 
     await getRow("Home").waitFor();
     expect(await getRowNames()).toEqual(["Farm", "Cabin", "Home"]);
+});
+
+test("a row that is released exactly on its new position is reordered", async () => {
+    await openPlaces();
+    const { y: expectedY } = await getRow("Farm").boundingBox();
+
+    await dragRow("Home", ROW_HEIGHT);
+
+    await waitForRowNames(["Farm", "Home", "Cabin"]);
+    await waitUntil(async () => (await getRow("Home").boundingBox()).y === expectedY);
 });
 
 test("a tap on a row opens its card", async () => {

@@ -4,6 +4,7 @@ import { AccessibilityInfo, Pressable, StyleSheet } from "react-native";
 import { useIsActive, useReorderableDrag } from "react-native-reorderable-list";
 import { useDispatch, useSelector } from "react-redux";
 
+import { LONG_PRESS_DELAY_MS } from "@/hooks/usePlaceReordering";
 import usePlaceWeather from "@/hooks/usePlaceWeather";
 import { deletePlace, placeReordered } from "@/state/reducers/placesReducer";
 import { colors, radii, spacing } from "@/theme";
@@ -12,9 +13,7 @@ import { summarizePlace } from "@/utils/placeSummary";
 import PlaceSummary from "./PlaceSummary";
 import SwipeToDelete from "./SwipeToDelete";
 
-export const LONG_PRESS_DELAY_MS = 350;
-
-const PlaceRow = ({ place, isLast, isVisible, isSwiped, now, onSwipeStart }) => {
+const PlaceRow = ({ place, isLast, isVisible, isSwiped, now, onSwipedChange }) => {
     const dispatch = useDispatch();
     const router = useRouter();
     const startDrag = useReorderableDrag();
@@ -48,7 +47,7 @@ const PlaceRow = ({ place, isLast, isVisible, isSwiped, now, onSwipeStart }) => 
         <SwipeToDelete
             isSwiped={isSwiped}
             isEnabled={!isDragged}
-            onSwipeStart={() => onSwipeStart(place.id)}
+            onSwipedChange={(value) => onSwipedChange(place.id, value)}
             onDelete={handleDelete}
         >
             <Pressable
@@ -59,8 +58,8 @@ const PlaceRow = ({ place, isLast, isVisible, isSwiped, now, onSwipeStart }) => 
                     actionHandlers[nativeEvent.actionName]?.()
                 }
                 delayLongPress={LONG_PRESS_DELAY_MS}
-                onPress={openCard}
-                onLongPress={startDrag}
+                onPress={isSwiped ? undefined : openCard}
+                onLongPress={isSwiped ? undefined : startDrag}
                 style={({ pressed }) => [
                     styles.row,
                     pressed && styles.pressed,

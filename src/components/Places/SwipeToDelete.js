@@ -11,7 +11,7 @@ import DeleteAction from "./DeleteAction";
  * A short swipe to the left reveals a Delete button, and a long one deletes on release.
  * The row closes when `isSwiped` becomes false.
  */
-const SwipeToDelete = ({ isSwiped, isEnabled, onSwipeStart, onDelete, children }) => {
+const SwipeToDelete = ({ isSwiped, isEnabled, onSwipedChange, onDelete, children }) => {
     const swipeableRef = useRef(null);
     const isFullSwipeRef = useRef(false);
 
@@ -30,7 +30,8 @@ const SwipeToDelete = ({ isSwiped, isEnabled, onSwipeStart, onDelete, children }
             enabled={isEnabled}
             containerStyle={styles.container}
             childrenContainerStyle={styles.content}
-            onSwipeableOpenStartDrag={onSwipeStart}
+            onSwipeableOpenStartDrag={() => onSwipedChange(true)}
+            onSwipeableWillClose={() => onSwipedChange(false)}
             onSwipeableWillOpen={() => isFullSwipeRef.current && onDelete()}
             renderRightActions={(_, translation) => (
                 <DeleteAction

@@ -46,7 +46,7 @@ const renderPlaces = ({ places = [], permission = "denied", weatherOptions } = {
 const showRows = (places) =>
     act(async () =>
         fireEvent(screen.getByTestId("place-list"), "viewableItemsChanged", {
-            viewableItems: places.map(({ id }) => ({ key: id }))
+            viewableItems: places.map((item) => ({ item }))
         })
     );
 
