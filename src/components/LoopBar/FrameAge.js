@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 import useNow from "@/hooks/useNow";
 import { selectDisplayedFrame, selectLoop } from "@/state/selectors/loopSelectors";
 import { formatReadingAge } from "@/utils/localTime";
-import { isLoopStale, isLoopUnavailable } from "@/utils/loopStatus";
+import { isLoopDelayed, isLoopUnavailable } from "@/utils/loopStatus";
 
 import LoopBarText from "./LoopBarText";
 
@@ -12,7 +12,7 @@ const UPDATE_INTERVAL_MS = 10000;
 const FrameAge = () => {
     const now = useNow(UPDATE_INTERVAL_MS);
     const scanTime = useSelector((state) => selectDisplayedFrame(state)?.scanTime);
-    const isStale = useSelector((state) => isLoopStale(selectLoop(state), now));
+    const isDelayed = useSelector((state) => isLoopDelayed(selectLoop(state), now));
     const isUnavailable = useSelector((state) => isLoopUnavailable(selectLoop(state)));
 
     if (!scanTime) {
@@ -24,7 +24,7 @@ const FrameAge = () => {
     }
 
     const age = formatReadingAge(now - Date.parse(scanTime));
-    return isStale ? (
+    return isDelayed ? (
         <LoopBarText color="caution">{`Delayed · ${age}`}</LoopBarText>
     ) : (
         <LoopBarText>{age}</LoopBarText>

@@ -7,7 +7,7 @@ import {
     selectExpectedRadarFrame,
     selectRadarLoop
 } from "@/state/selectors/radarSelectors";
-import { isLoopStale, isLoopUnavailable } from "@/utils/loopStatus";
+import { isLoopDelayed, isLoopUnavailable } from "@/utils/loopStatus";
 import { formatRadarTime } from "@/utils/loopText";
 
 import LoopBarText from "./LoopBarText";
@@ -22,8 +22,8 @@ const selectRadarLabel = (state, now) => {
     if (radarFrame) {
         const frameTime = selectDisplayedFrame(state)?.scanTime ?? now;
         const text = formatRadarTime(radarFrame.scanTime, frameTime);
-        const isStale = isLoopStale(loop, now);
-        return { text: isStale ? `${text} · delayed` : text, isCaution: isStale };
+        const isDelayed = isLoopDelayed(loop, now);
+        return { text: isDelayed ? `${text} · delayed` : text, isCaution: isDelayed };
     }
 
     const expectedFrame = selectExpectedRadarFrame(state);
