@@ -31,7 +31,7 @@ const getCaptionStyle = ({ width, height }) => {
     return {
         title: getLineStyle(typography.label, colors.text),
         subtitle: getLineStyle(typography.caption, colors.overlayText),
-        plateColor: colors.scrimMiddle,
+        plateColor: colors.overlay,
         radius: radii.control * scale,
         paddingX: spacing.medium * scale,
         paddingY: spacing.small * scale,

@@ -3,7 +3,7 @@ import {
     getBoundsCenter,
     getPerimeter
 } from "../../utils/geometry/bounds.js";
-import { getCamera } from "../../utils/geometry/camera.js";
+import { getCamera, getViewBounds } from "../../utils/geometry/camera.js";
 import { getFootprintRing, getViewingGeometry } from "../../utils/geometry/footprint.js";
 import { toRadians } from "../../utils/geometry/math.js";
 import { getMercatorSize, getMercatorY } from "../../utils/geometry/mercator.js";
@@ -17,10 +17,12 @@ import {
     SCAN_TO_MERCATOR,
     STRETCH_TO_OUTPUT
 } from "./shaders.js";
+import { getSourceRegion } from "./sourceRegion.js";
 
 // A pass is plain data, built on the JavaScript thread, that describes one image drawn
 // into `rect` of the output: { bytes, sksl, uniforms, rect, opacity, drawnWidth }.
 // `drawnWidth` is the whole image's width in output pixels, or null for no mipmaps.
+// A scan's pass also has the `region` of the image that it reads.
 
 const WORLD_BOUNDS = { n: 85.051129, s: -85.051129, e: 180, w: -180 };
 
@@ -58,6 +60,7 @@ export const createMercatorScanPass = (scan, { bounds, width, height }) => {
     const pixelsPerEarthRadius = width / size.width / Math.cos(toRadians(nearest.lat));
     return {
         bytes: validateImageBytes(scan.sourceBytes),
+        region: getSourceRegion(scan, bounds),
         sksl: SCAN_TO_MERCATOR,
         uniforms: {
             ...getScanUniforms(scan),
@@ -77,6 +80,7 @@ export const createGlobeScanPass = (scan, output, opacity = 1) => {
     const pixelsPerEarthRadius = (getCamera(view).radius * width) / view.width;
     return {
         bytes: validateImageBytes(scan.sourceBytes),
+        region: getSourceRegion(scan, getViewBounds(view)),
         sksl: SCAN_TO_GLOBE,
         uniforms: {
             ...getScanUniforms(scan),

@@ -1,7 +1,7 @@
 import { getPerimeter } from "../../utils/geometry/bounds.js";
-import { getScanAngles } from "../../utils/geometry/fixedGrid.js";
 import { FADE_START_ANGLE, getNadirAngle } from "../../utils/geometry/footprint.js";
 import { LAYERS } from "../../utils/layers.js";
+import { getSourcePosition } from "./sourceRegion.js";
 
 // Fractions of the source image's width
 const SECTOR_FEATHER = 0.015;
@@ -31,9 +31,7 @@ export const isScanOpaque = ({ layer, satellite, extent, bounds }) => {
     return getPerimeter(bounds).every((location) => {
         if (getNadirAngle(location, satellite) > FADE_START_ANGLE) return false;
 
-        const angles = getScanAngles(location, satellite);
-        const x = (angles.x - extent.left) / (extent.right - extent.left);
-        const y = (angles.y - extent.top) / (extent.bottom - extent.top);
+        const [x, y] = getSourcePosition({ satellite, extent }, location);
 
         // A second feather's width allows for the logo's corner between two samples.
         const isClearOfLogo =

@@ -13,6 +13,7 @@ import { toRadians } from "../../utils/geometry/math.js";
 const SCAN_SAMPLER = `
 uniform shader image;
 uniform float2 imageSize;
+uniform float2 cropOrigin;   // in pixels; imageSize is the size before cropping
 uniform float4 extent;       // left, top, right and bottom scan angles
 uniform float4 unmaskedRect; // left, top, right and bottom, as fractions of the image
 uniform float2 logoCorner;   // the logo's top right corner, in the same units
@@ -44,7 +45,7 @@ half4 sampleImage(float3 normal) {
         0, 1, float3(edgeDistance / feather, length(logoDistance / feather)));
     float opacity = opacities.x * opacities.y * opacities.z
         * smoothstep(FADE_END, FADE_START, normal.x);
-    return image.eval(position * imageSize) * half(opacity);
+    return image.eval(position * imageSize - cropOrigin) * half(opacity);
 }`;
 
 const MERCATOR_SAMPLER = `

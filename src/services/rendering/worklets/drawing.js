@@ -19,20 +19,36 @@ export const runWithDisposal = (action) => {
     }
 };
 
+// The GPU context would keep a whole 5424 px frame as a texture of 118 MB.
+const cropImage = (Skia, track, image, region) => {
+    "worklet";
+    const left = Math.floor(region.left * image.width());
+    const top = Math.floor(region.top * image.height());
+    const width = Math.ceil(region.right * image.width()) - left;
+    const height = Math.ceil(region.bottom * image.height()) - top;
+    const surface = track(Skia.Surface.Make(width, height));
+    surface.getCanvas().drawImage(image, -left, -top);
+    return { image: track(surface.makeImageSnapshot()), origin: [left, top] };
+};
+
 export const drawPass = (graphics, canvas, pass) => {
     "worklet";
     const { Skia, FilterMode, MipmapMode, TileMode } = graphics;
     runWithDisposal((track) => {
         const data = track(Skia.Data.fromBytes(pass.bytes));
         const image = track(Skia.Image.MakeImageFromEncoded(data));
-        if (!image)
+        if (!image) {
             throw new Error(`Cannot decode an image of ${pass.bytes.length} bytes`);
+        }
 
+        const crop = pass.region
+            ? cropImage(Skia, track, image, pass.region)
+            : { image, origin: [0, 0] };
         const needsMipmaps =
             pass.drawnWidth !== null &&
             image.width() > MAX_BILINEAR_REDUCTION * pass.drawnWidth;
         const imageShader = track(
-            image.makeShaderOptions(
+            crop.image.makeShaderOptions(
                 TileMode.Clamp,
                 TileMode.Clamp,
                 FilterMode.Linear,
@@ -41,7 +57,11 @@ export const drawPass = (graphics, canvas, pass) => {
         );
 
         const effect = track(Skia.RuntimeEffect.Make(pass.sksl));
-        const uniforms = { ...pass.uniforms, imageSize: [image.width(), image.height()] };
+        const uniforms = {
+            ...pass.uniforms,
+            cropOrigin: crop.origin,
+            imageSize: [image.width(), image.height()]
+        };
         const values = Array.from(
             { length: effect.getUniformCount() },
             (_, index) => uniforms[effect.getUniformName(index)]
