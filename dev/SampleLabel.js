@@ -1,8 +1,12 @@
 import { StyleSheet, Text, View } from "react-native";
 
+import { colors } from "@/theme";
+
 const SampleLabel = ({ statusBarHeight }) => (
     <View style={[styles.statusBar, { height: statusBarHeight }]}>
-        <Text style={styles.text}>Sample imagery</Text>
+        <Text allowFontScaling={false} style={styles.text}>
+            Sample imagery
+        </Text>
     </View>
 );
 
@@ -17,10 +21,10 @@ const styles = StyleSheet.create({
         pointerEvents: "none"
     },
     text: {
-        color: "rgba(255, 255, 255, 0.72)",
+        color: colors.secondaryText,
         fontSize: 11,
         letterSpacing: 0.3,
-        textShadow: "0 0 3px #000"
+        textShadow: `0 0 3px ${colors.space}`
     }
 });
 

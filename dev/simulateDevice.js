@@ -1,4 +1,4 @@
-import { Dimensions } from "react-native";
+import { simulateFontScale } from "./simulateFontScale";
 
 const addStyleSheet = (rules) => {
     const element = document.createElement("style");
@@ -20,14 +20,6 @@ const simulateSafeAreaInsets = ({ top = 0, bottom = 0 }) =>
         padding-top: ${top}px !important;
         padding-bottom: ${bottom}px !important;
     }`);
-
-// Chromium applies text-size-adjust only on a mobile device or in mobile emulation.
-const simulateFontScale = (fontScale) => {
-    addStyleSheet(`#root * { text-size-adjust: ${fontScale * 100}% !important; }`);
-    const reportFontScale = () => Object.assign(Dimensions.get("window"), { fontScale });
-    Dimensions.addEventListener("change", reportFontScale);
-    reportFontScale();
-};
 
 /** Makes the page report a phone's window width, safe area and text size. */
 export const simulateDevice = ({ safeAreaInsets, fontScale }) => {

@@ -34,11 +34,26 @@ export const createTouchscreen = async (page) => {
             touchPoints: points.map(([x, y], id) => ({ x, y, id }))
         });
 
-    const moveFingers = async (getPoints, holdMs = 0) => {
-        await sendTouch("touchStart", getPoints(0));
-        await sleep(holdMs);
-        for (let step = 1; step <= STEP_COUNT; step++) {
-            await sendTouch("touchMove", getPoints(step / STEP_COUNT));
+    // The page's own timer ends the hold, so its long-press timers have fired by then.
+    const holdFingers = async (points, holdMs) => {
+        await sendTouch("touchStart", points);
+        await page.evaluate(
+            (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+            holdMs
+        );
+    };
+
+    const moveFingers = async (getPoints, holdMs) => {
+        const sendMove = (step) => sendTouch("touchMove", getPoints(step / STEP_COUNT));
+        if (holdMs) await holdFingers(getPoints(0), holdMs);
+        // The first events are sent at once, so that a busy page cannot see a long press.
+        await Promise.all([
+            !holdMs && sendTouch("touchStart", getPoints(0)),
+            sendMove(1),
+            sendMove(2)
+        ]);
+        for (let step = 3; step <= STEP_COUNT; step++) {
+            await sendMove(step);
             await sleep(STEP_DURATION_MS);
         }
         await sleep(REST_DURATION_MS);
@@ -56,8 +71,7 @@ export const createTouchscreen = async (page) => {
         },
 
         longPress: async (target) => {
-            await sendTouch("touchStart", [await getPoint(target)]);
-            await sleep(LONG_PRESS_DURATION_MS);
+            await holdFingers([await getPoint(target)], LONG_PRESS_DURATION_MS);
             await sendTouch("touchEnd", []);
         },
 
