@@ -10,7 +10,7 @@ import ExportOptions from "./ExportOptions";
 import ExportProgress from "./ExportProgress";
 import ExportResult from "./ExportResult";
 
-const ExportContent = ({ job, snapshot }) => {
+const ExportContent = ({ job, snapshot, onClose }) => {
     const dispatch = useDispatch();
     const isForeground = useIsForeground();
 
@@ -27,7 +27,7 @@ const ExportContent = ({ job, snapshot }) => {
     );
 
     if (isJobActive(job)) return <ExportProgress job={job} />;
-    if (job?.status === "done") return <ExportResult job={job} />;
+    if (job?.status === "done") return <ExportResult job={job} onClose={onClose} />;
     if (job?.status === "failed") return <ExportFailure job={job} />;
     return (
         <ExportOptions snapshot={snapshot} wasCancelled={job?.status === "cancelled"} />

@@ -1,14 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { useDispatch } from "react-redux";
 
 import AppText from "@/components/Common/AppText";
-import Button from "@/components/Common/Button";
 import Card from "@/components/Common/Card";
 import KeepAwake from "@/components/Common/KeepAwake";
 import ProgressBar from "@/components/Common/ProgressBar";
-import { cancelExport } from "@/state/thunks/exportThunks";
 import { spacing } from "@/theme";
 
+import CancelButton from "./CancelButton";
 import ExportFootnote from "./ExportFootnote";
 import ExportStep from "./ExportStep";
 import VideoSummary from "./VideoSummary";
@@ -25,7 +23,6 @@ const getStepStatus = (index, currentIndex) => {
 };
 
 const ExportProgress = ({ job }) => {
-    const dispatch = useDispatch();
     const currentIndex = STEPS.findIndex(({ stages }) => stages.includes(job.stage));
 
     return (
@@ -49,11 +46,7 @@ const ExportProgress = ({ job }) => {
                     />
                 ))}
             </Card>
-            <Button
-                label="Cancel"
-                variant="secondary"
-                onPress={() => dispatch(cancelExport())}
-            />
+            <CancelButton />
             <ExportFootnote>
                 {job.isSizeReduced
                     ? "Trying a smaller size that this phone can encode"

@@ -12,7 +12,7 @@ import SaveButton from "./SaveButton";
 import SaveMessage from "./SaveMessage";
 import VideoPreview from "./VideoPreview";
 
-const ExportResult = ({ job }) => {
+const ExportResult = ({ job, onClose }) => {
     const dispatch = useDispatch();
 
     return (
@@ -29,17 +29,28 @@ const ExportResult = ({ job }) => {
             <SaveMessage saveStatus={job.saveStatus} />
             <Button label="Share" icon={Share} onPress={() => dispatch(shareVideo())} />
             <SaveButton saveStatus={job.saveStatus} />
-            <Button
-                label="Change options"
-                variant="plain"
-                onPress={() => dispatch(closeExport())}
-            />
+            <View style={styles.footer}>
+                <Button
+                    label="Change options"
+                    variant="plain"
+                    style={styles.footerButton}
+                    onPress={() => dispatch(closeExport())}
+                />
+                <Button
+                    label="Done"
+                    variant="plain"
+                    style={styles.footerButton}
+                    onPress={onClose}
+                />
+            </View>
         </View>
     );
 };
 
 const styles = StyleSheet.create({
-    container: { gap: spacing.medium }
+    container: { gap: spacing.medium },
+    footer: { flexDirection: "row", flexWrap: "wrap" },
+    footerButton: { flexGrow: 1, flexShrink: 1 }
 });
 
 export default ExportResult;

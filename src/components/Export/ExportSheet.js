@@ -14,7 +14,8 @@ import { formatLoopDescription } from "./exportText";
 const TITLES = {
     queued: "Creating your video",
     rendering: "Creating your video",
-    done: "Your video is ready"
+    done: "Your video is ready",
+    failed: "No video was made"
 };
 
 const ExportSheet = ({ isOpen, onClose }) => {
@@ -36,7 +37,7 @@ const ExportSheet = ({ isOpen, onClose }) => {
             title={TITLES[job?.status] ?? "Share this loop"}
             subtitle={formatLoopDescription(loop)}
         >
-            <ExportContent job={job} snapshot={snapshot} />
+            <ExportContent job={job} snapshot={snapshot} onClose={onClose} />
         </Sheet>
     );
 };

@@ -7,8 +7,6 @@ import { colors, radii, spacing } from "@/theme";
 
 import { formatByteCount, formatSeconds } from "./exportText";
 
-const POSTER_WIDTH = 104;
-
 const VideoPreview = ({ job }) => {
     const { fps, repeatCount, widthPx, heightPx } = job;
     const frameCount = job.frameTimes.length;
@@ -34,9 +32,9 @@ const VideoPreview = ({ job }) => {
                 source={{ uri: job.posterUri }}
                 style={[styles.poster, { aspectRatio: widthPx / heightPx }]}
             />
-            <View style={styles.details}>
+            <Card hasSeparators style={styles.details}>
                 {details.map(({ value, label }) => (
-                    <View key={label} accessible>
+                    <View key={label} accessible style={styles.detail}>
                         <AppText variant="sheetTitle" maxFontSizeMultiplier={1.3}>
                             {value}
                         </AppText>
@@ -45,7 +43,7 @@ const VideoPreview = ({ job }) => {
                         </AppText>
                     </View>
                 ))}
-            </View>
+            </Card>
         </Card>
     );
 };
@@ -58,11 +56,12 @@ const styles = StyleSheet.create({
         padding: spacing.medium
     },
     poster: {
-        width: POSTER_WIDTH,
+        width: "38%",
         borderRadius: radii.control,
         backgroundColor: colors.space
     },
-    details: { flex: 1, gap: spacing.gutter }
+    details: { flex: 1, alignSelf: "stretch", paddingHorizontal: 0 },
+    detail: { flexGrow: 1, justifyContent: "center", paddingVertical: spacing.small }
 });
 
 export default VideoPreview;

@@ -111,10 +111,22 @@ describe("while rendering", () => {
         expect(onClose).not.toHaveBeenCalled();
     });
 
+    test("the second tap of a double tap does not cancel the job", async () => {
+        const { getJob } = await openSheet();
+
+        pressButton("Create video");
+        pressButton("Cancel");
+
+        await screen.findByText("Your video is ready");
+        expect(getJob().status).toBe("done");
+    });
+
     test("Cancel returns to the options", async () => {
         await openRenderingSheet();
 
-        pressButton("Cancel");
+        fireEvent.press(
+            await screen.findByRole("button", { name: "Cancel", disabled: false })
+        );
 
         await screen.findByText(/nothing to download/);
         expect(screen.getByText("Cancelled. No video was made.")).toBeOnTheScreen();
@@ -175,6 +187,14 @@ describe("a finished video", () => {
         );
 
         expect(await screen.findByText("Sharing couldn’t be opened")).toBeOnTheScreen();
+    });
+
+    test("has a Done button that closes the sheet", async () => {
+        const { onClose } = await openFinishedSheet();
+
+        pressButton("Done");
+
+        expect(onClose).toHaveBeenCalledTimes(1);
     });
 
     test("is deleted when the sheet closes", async () => {
