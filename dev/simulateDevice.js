@@ -1,3 +1,5 @@
+import { TextInput } from "react-native";
+
 import { simulateFontScale } from "./simulateFontScale";
 
 const addStyleSheet = (rules) => {
@@ -21,9 +23,31 @@ const simulateSafeAreaInsets = ({ top = 0, bottom = 0 }) =>
         padding-bottom: ${bottom}px !important;
     }`);
 
-/** Makes the page report a phone's window width, safe area and text size. */
+// A browser reads touch-action only when a touch starts. On a phone, disabling a list's
+// scrolling also applies to the current touch, which drag to reorder depends on.
+const simulateScrollDisabling = () => {
+    const isScrollDisabled = (element) => {
+        if (!element) return false;
+        const { overflowY, touchAction } = getComputedStyle(element);
+        if (overflowY === "auto" || overflowY === "scroll") return false;
+        return touchAction === "none" || isScrollDisabled(element.parentElement);
+    };
+    const preventDisabledScroll = (event) => {
+        if (event.cancelable && isScrollDisabled(event.target)) event.preventDefault();
+    };
+    document.addEventListener("touchmove", preventDisabledScroll, { passive: false });
+};
+
+// @gorhom/bottom-sheet calls this on blur; react-native-web has only its former name.
+const simulateFocusedInputQuery = () => {
+    TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+};
+
+/** Gives the page a phone's window width, safe area, text size and input behavior. */
 export const simulateDevice = ({ safeAreaInsets, fontScale }) => {
     simulateWindowWidth();
+    simulateScrollDisabling();
+    simulateFocusedInputQuery();
     if (safeAreaInsets) simulateSafeAreaInsets(safeAreaInsets);
     if (fontScale) simulateFontScale(fontScale);
 };

@@ -61,7 +61,8 @@ const MapView = ({ inspector, mapStyle, style, children, ref, ...props }) => {
             registry: createStyleRegistry(newMap),
             pressTargets: new Map()
         };
-        newMap.on("error", ({ error }) => reportError(error));
+        // An error that crossed from the worker has a message but no usable stack.
+        newMap.on("error", ({ error }) => reportError(new Error(error.message)));
         newMap.once("style.load", () =>
             queueMicrotask(() => emitEvent("onDidFinishLoadingStyle", null))
         );

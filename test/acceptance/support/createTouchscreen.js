@@ -35,20 +35,21 @@ export const createTouchscreen = async (page) => {
         });
 
     // The page's own timer ends the hold, so its long-press timers have fired by then.
-    const holdFingers = async (points, holdMs) => {
+    const holdFingers = async (points, { holdUntil, holdMs = 0 }) => {
         await sendTouch("touchStart", points);
+        await holdUntil?.();
         await page.evaluate(
             (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
             holdMs
         );
     };
 
-    const moveFingers = async (getPoints, holdMs) => {
+    const moveFingers = async (getPoints, hold) => {
         const sendMove = (step) => sendTouch("touchMove", getPoints(step / STEP_COUNT));
-        if (holdMs) await holdFingers(getPoints(0), holdMs);
+        if (hold) await holdFingers(getPoints(0), hold);
         // The first events are sent at once, so that a busy page cannot see a long press.
         await Promise.all([
-            !holdMs && sendTouch("touchStart", getPoints(0)),
+            !hold && sendTouch("touchStart", getPoints(0)),
             sendMove(1),
             sendMove(2)
         ]);
@@ -71,15 +72,17 @@ export const createTouchscreen = async (page) => {
         },
 
         longPress: async (target) => {
-            await holdFingers([await getPoint(target)], LONG_PRESS_DURATION_MS);
+            await holdFingers([await getPoint(target)], {
+                holdMs: LONG_PRESS_DURATION_MS
+            });
             await sendTouch("touchEnd", []);
         },
 
-        drag: async (target, [deltaX, deltaY], { holdMs } = {}) => {
+        drag: async (target, [deltaX, deltaY], hold) => {
             const [x, y] = await getPoint(target);
             await moveFingers(
                 (progress) => [[x + deltaX * progress, y + deltaY * progress]],
-                holdMs
+                hold
             );
         },
 
