@@ -15,7 +15,7 @@ const PinHint = () => {
     if (isDismissed) return null;
     return (
         <View style={styles.hint}>
-            <MapPinPlus size={16} color={colors.accent} />
+            <MapPinPlus size={16} color={colors.accent} style={styles.icon} />
             <AppText
                 variant="secondaryLabel"
                 maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
         borderColor: colors.overlayBorder,
         backgroundColor: colors.overlay
     },
+    icon: { flexShrink: 0 },
     text: { flexShrink: 1, marginLeft: spacing.small, paddingVertical: spacing.tiny }
 });
 

@@ -1,6 +1,6 @@
 import { useRouter } from "expo-router";
 import Earth from "lucide-react-native/icons/earth";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
 
 import AppText from "@/components/Common/AppText";
 import Button from "@/components/Common/Button";
@@ -9,12 +9,16 @@ import { spacing } from "@/theme";
 import AddLocationButton from "./AddLocationButton";
 import PinIllustration from "./PinIllustration";
 
+// Below this height, in units of the default text size, the buttons need the space.
+const MIN_ILLUSTRATED_HEIGHT = 400;
+
 const EmptyPlaces = () => {
     const router = useRouter();
+    const { height, fontScale } = useWindowDimensions();
 
     return (
         <ScrollView contentContainerStyle={styles.content}>
-            <PinIllustration />
+            {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <PinIllustration />}
             <AppText variant="heading" style={styles.message}>
                 No places yet — long-press the globe or add your location
             </AppText>

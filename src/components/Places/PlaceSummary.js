@@ -19,14 +19,15 @@ const PlaceSummary = ({ place, summary }) => {
                 <View style={styles.title}>
                     <AppText
                         variant="heading"
-                        numberOfLines={isStacked ? 4 : 2}
+                        numberOfLines={isStacked ? 4 : 3}
                         style={styles.name}
                     >
                         {place.name}
                     </AppText>
                     {place.source === "device" && (
                         <Navigation
-                            size={13}
+                            size={13 * fontScale}
+                            style={styles.icon}
                             color={colors.accent}
                             fill={colors.accent}
                         />
@@ -51,7 +52,8 @@ const styles = StyleSheet.create({
     stack: { gap: spacing.tiny },
     textColumn: { flex: 1 },
     title: { flexDirection: "row", alignItems: "center", gap: 6 },
-    name: { flexShrink: 1 }
+    name: { flexShrink: 1, textAlign: "left" },
+    icon: { flexShrink: 0 }
 });
 
 export default PlaceSummary;
