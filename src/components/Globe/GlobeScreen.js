@@ -59,8 +59,13 @@ const GlobeScreen = () => {
             ) : (
                 <GlobePlaceholder />
             )}
-            <BottomControls onShare={() => setIsExportOpen(true)} />
-            <TopControls />
+            {/* Behind the Export sheet, the globe shows only what the video will. */}
+            {!isExportOpen && (
+                <>
+                    <BottomControls onShare={() => setIsExportOpen(true)} />
+                    <TopControls />
+                </>
+            )}
             <PinSheets />
             <PlaceCardSheet />
             <ExportSheet isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />

@@ -13,7 +13,7 @@ const selectRadarOptions = createSelector(
         (state) => state.settings.radarOpacity
     ],
     (radarKey, region, radarOpacity) =>
-        radarKey && { region, opacity: radarOpacity / 100 }
+        radarKey && radarOpacity > 0 ? { region, opacity: radarOpacity / 100 } : null
 );
 
 const selectRadarImages = createSelector(
