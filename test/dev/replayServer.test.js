@@ -94,3 +94,9 @@ test("pads a listing to megabytes and sends about a tenth of it", async () => {
     expect(html.length).toBeGreaterThan(2e6);
     expect(server.requests[0].byteCount / html.length).toBeCloseTo(0.1, 1);
 });
+
+test("passes the weather API's paths to the weather routes", async () => {
+    await startServer();
+    const response = await fetch(`${server.url}/points/40,-100`);
+    expect(response.headers.get("content-type")).toBe("application/problem+json");
+});
