@@ -17,16 +17,23 @@ export const LAUNCH_TIME = Date.parse("2026-10-07T18:00:10Z");
 const LOADING_DURATION_MS = 15000;
 const STEP_DURATION_MS = 5000;
 
+/** Gives each test fake timers, and hides the warnings of the failures that it causes. */
 export const installFakeClock = () => {
-    beforeEach(() => jest.useFakeTimers({ now: LAUNCH_TIME }));
-    afterEach(() => jest.useRealTimers());
+    beforeEach(() => {
+        jest.useFakeTimers({ now: LAUNCH_TIME });
+        jest.spyOn(console, "warn").mockImplementation(() => {});
+    });
+    afterEach(() => {
+        jest.useRealTimers();
+        jest.restoreAllMocks();
+    });
 };
 
 /** Advances in steps, because React runs effects only at the end of each `act`. */
-export const advanceTime = async (durationMs) => {
+export const advanceTime = async (durationMs, maxStepMs = STEP_DURATION_MS) => {
     await act(() => jest.advanceTimersByTimeAsync(0));
-    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_DURATION_MS) {
-        const stepMs = Math.min(STEP_DURATION_MS, durationMs - elapsedMs);
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += maxStepMs) {
+        const stepMs = Math.min(maxStepMs, durationMs - elapsedMs);
         await act(() => jest.advanceTimersByTimeAsync(stepMs));
     }
 };

@@ -41,8 +41,11 @@ export const createImageScheduler = ({ store, services }) => {
         controllers.set(job.id, controller);
         try {
             await job.run({ dispatch, getState, services, mountImage, signal });
-        } catch {
-            if (!signal.aborted) dispatch(job.failureAction);
+        } catch (error) {
+            if (!signal.aborted) {
+                console.warn(`Image job ${job.id} failed: ${error.message}`);
+                dispatch(job.failureAction);
+            }
         }
         controllers.delete(job.id);
         updateJobs();

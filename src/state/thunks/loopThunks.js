@@ -28,9 +28,12 @@ export const pollLoop =
                 : { satellite: source, frameCount: getState().loops.loopLength };
         const polledAt = new Date().toISOString();
 
-        const listedFrames = await imageryService
-            .listFrames({ layer, ...request, signal })
-            .catch(() => []);
+        let listedFrames = [];
+        try {
+            listedFrames = await imageryService.listFrames({ layer, ...request, signal });
+        } catch (error) {
+            if (!signal.aborted) console.warn(`Poll of ${key} failed: ${error.message}`);
+        }
         if (signal.aborted) return;
         dispatch(
             listedFrames.length > 0
