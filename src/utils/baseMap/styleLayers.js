@@ -8,74 +8,45 @@ import {
     STATE_MIN_ZOOM
 } from "./constants.js";
 
-// Each style lists [zoom, value] stops.
+// widths and opacities map zoom levels to values.
 const LINE_STYLES = [
     {
         sourceLayer: SOURCE_LAYERS.counties,
         minZoom: COUNTY_MIN_ZOOM,
-        widths: [
-            [6, 0.4],
-            [10, 0.7]
-        ],
-        opacities: [
-            [6, 0],
-            [6.75, 0.24],
-            [10, 0.34]
-        ]
+        widths: { 6: 0.5, 10: 0.9 },
+        opacities: { 6: 0.15, 7: 0.35, 10: 0.5 }
     },
     {
         sourceLayer: SOURCE_LAYERS.states,
         minZoom: STATE_MIN_ZOOM,
-        widths: [
-            [2, 0.4],
-            [5, 0.7],
-            [10, 1.3]
-        ],
-        opacities: [
-            [1, 0],
-            [2, 0.34],
-            [5, 0.55],
-            [8, 0.7]
-        ]
+        widths: { 2: 0.5, 5: 0.9, 10: 1.6 },
+        opacities: { 1: 0.15, 2: 0.45, 4: 0.65, 7: 0.85 }
     },
     {
         sourceLayer: SOURCE_LAYERS.coasts,
         minZoom: 0,
-        widths: [
-            [1, 0.4],
-            [5, 0.7],
-            [10, 1.1]
-        ],
-        opacities: [
-            [1, 0.38],
-            [5, 0.55],
-            [8, 0.65]
-        ]
+        widths: { 1: 0.5, 5: 0.8, 10: 1.3 },
+        opacities: { 1: 0.45, 4: 0.6, 7: 0.8 }
     },
     {
         sourceLayer: SOURCE_LAYERS.countries,
         minZoom: 0,
-        widths: [
-            [1, 0.45],
-            [5, 0.95],
-            [10, 1.7]
-        ],
-        opacities: [
-            [1, 0.38],
-            [5, 0.65],
-            [8, 0.8]
-        ]
+        widths: { 1: 0.5, 5: 1.1, 10: 2 },
+        opacities: { 1: 0.45, 4: 0.7, 7: 0.9 }
     }
 ];
 
-const CASING_WIDTH = 1.2;
+const CASING_WIDTH = 1.1;
 const CASING_OPACITY_RATIO = 0.6;
 
 const interpolateByZoom = (stops, transformValue = (value) => value) => [
     "interpolate",
     ["linear"],
     ["zoom"],
-    ...stops.flatMap(([zoom, value]) => [zoom, transformValue(value)])
+    ...Object.entries(stops).flatMap(([zoom, value]) => [
+        Number(zoom),
+        transformValue(value)
+    ])
 ];
 
 const createFillLayer = (sourceLayer, color) => ({
@@ -140,10 +111,7 @@ export const LABEL_LAYER = {
         // The dot is part of the text, so a collision hides it together with the name.
         "text-field": ["concat", "• ", ["get", "name"]],
         "text-font": [FONT_STACK_NAME],
-        "text-size": interpolateByZoom([
-            [3, 11],
-            [8, 13]
-        ]),
+        "text-size": interpolateByZoom({ 3: 11, 8: 13 }),
         "text-anchor": "left",
         "text-offset": [-0.18, 0],
         "text-max-width": 30,
