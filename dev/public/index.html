@@ -12,6 +12,12 @@
                 color-scheme: dark;
             }
 
+            /* A rightward drag would otherwise go back in the browser's history. */
+            html,
+            body {
+                overscroll-behavior: none;
+            }
+
             body {
                 height: 100%;
                 margin: 0 auto;

@@ -54,30 +54,45 @@ const dispatchPress = (context, point, emitEvent) => {
 export const forwardPressEvents = (context, emitEvent) => {
     const { glMap } = context;
     const canvas = glMap.getCanvas();
-    let timer = null;
-    let startPoint = null;
+    let pendingPress = null;
     let wasLongPress = false;
 
-    const cancelLongPress = () => clearTimeout(timer);
+    const cancelLongPress = () => {
+        clearTimeout(pendingPress?.timer);
+        pendingPress = null;
+    };
+
+    const emitLongPress = () => {
+        const payload = getPressPayload(glMap, pendingPress);
+        cancelLongPress();
+        wasLongPress = true;
+        emitEvent("onLongPress", payload);
+    };
 
     canvas.addEventListener("pointerdown", (event) => {
         cancelLongPress();
         wasLongPress = false;
         if (!event.isPrimary || event.button !== 0) return;
-        startPoint = { x: event.offsetX, y: event.offsetY };
-        timer = setTimeout(() => {
-            wasLongPress = true;
-            emitEvent("onLongPress", getPressPayload(glMap, startPoint));
-        }, LONG_PRESS_DURATION_MS);
+        pendingPress = {
+            x: event.offsetX,
+            y: event.offsetY,
+            startTime: event.timeStamp,
+            timer: setTimeout(emitLongPress, LONG_PRESS_DURATION_MS)
+        };
     });
     canvas.addEventListener("pointermove", ({ offsetX, offsetY }) => {
-        if (!startPoint) return;
-        const distance = Math.hypot(offsetX - startPoint.x, offsetY - startPoint.y);
+        if (!pendingPress) return;
+        const distance = Math.hypot(offsetX - pendingPress.x, offsetY - pendingPress.y);
         if (distance > LONG_PRESS_TOLERANCE) cancelLongPress();
     });
-    for (const type of ["pointerup", "pointercancel", "pointerleave"]) {
-        canvas.addEventListener(type, cancelLongPress);
-    }
+    // A busy page can deliver the release before an overdue timer.
+    canvas.addEventListener("pointerup", ({ timeStamp }) => {
+        if (!pendingPress) return;
+        if (timeStamp - pendingPress.startTime >= LONG_PRESS_DURATION_MS) emitLongPress();
+        else cancelLongPress();
+    });
+    canvas.addEventListener("pointercancel", cancelLongPress);
+    canvas.addEventListener("pointerleave", cancelLongPress);
     // Without this, the release would click whatever the long press opened.
     canvas.addEventListener("touchend", (event) => {
         if (wasLongPress && event.cancelable) event.preventDefault();

@@ -58,6 +58,17 @@ describe("events of the map stand-in", () => {
         expect(await waitForEvents()).toMatchObject([{ name: "onLongPress" }]);
     });
 
+    test("a long press is reported although the page was too busy to run its timer", async () => {
+        await mountMap({ mapProps: PRESS_PROPS });
+        await fixture.page.evaluate(() => {
+            window.setTimeout = () => 0;
+        });
+
+        await fixture.page.mouse.click(...CENTER, { delay: 900 });
+
+        expect(await waitForEvents()).toMatchObject([{ name: "onLongPress" }]);
+    });
+
     test("a press within the hitbox reaches the topmost source, then the map", async () => {
         await mountMap({
             mapProps: PRESS_PROPS,

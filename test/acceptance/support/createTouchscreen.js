@@ -28,9 +28,10 @@ const getPoint = async (target) => {
 export const createTouchscreen = async (page) => {
     const client = await page.context().newCDPSession(page);
 
-    const sendTouch = (type, points) =>
+    const sendTouch = (type, points, timestamp) =>
         client.send("Input.dispatchTouchEvent", {
             type,
+            timestamp,
             touchPoints: points.map(([x, y], id) => ({ x, y, id }))
         });
 
@@ -62,12 +63,14 @@ export const createTouchscreen = async (page) => {
     };
 
     return {
-        // Both events are sent at once, so that a busy page cannot see a long press.
+        // Both events are sent at once, with one timestamp (in seconds), so that a busy
+        // page does not see a long press.
         tap: async (target) => {
             const point = await getPoint(target);
+            const timestamp = Date.now() / 1000;
             await Promise.all([
-                sendTouch("touchStart", [point]),
-                sendTouch("touchEnd", [])
+                sendTouch("touchStart", [point], timestamp),
+                sendTouch("touchEnd", [], timestamp)
             ]);
         },
 
