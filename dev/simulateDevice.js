@@ -43,11 +43,20 @@ const simulateFocusedInputQuery = () => {
     TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
 };
 
+// A browser scrolls even clipped containers to a focused input, which displaces a sheet
+// that is still sliding in. A phone does not.
+const simulateFocusWithoutScroll = () => {
+    HTMLInputElement.prototype.focus = function focus() {
+        HTMLElement.prototype.focus.call(this, { preventScroll: true });
+    };
+};
+
 /** Gives the page a phone's window width, safe area, text size and input behavior. */
 export const simulateDevice = ({ safeAreaInsets, fontScale }) => {
     simulateWindowWidth();
     simulateScrollDisabling();
     simulateFocusedInputQuery();
+    simulateFocusWithoutScroll();
     if (safeAreaInsets) simulateSafeAreaInsets(safeAreaInsets);
     if (fontScale) simulateFontScale(fontScale);
 };
