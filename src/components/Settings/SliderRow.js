@@ -31,7 +31,8 @@ const SliderRow = ({ label, min, max, step, value, formatValue, onChange }) => {
     return (
         <View
             accessible
-            role="slider"
+            // role="slider" does not give the adjustable trait on iOS.
+            accessibilityRole="adjustable"
             aria-label={label}
             aria-valuemin={min}
             aria-valuemax={max}

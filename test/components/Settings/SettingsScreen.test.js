@@ -56,7 +56,7 @@ describe("default layer", () => {
 });
 
 describe("sliders", () => {
-    const getRow = (name) => screen.getByRole("slider", { name });
+    const getRow = (name) => screen.getByRole("adjustable", { name });
 
     const dragLoopLength = (value) => {
         const slider = getRow("Loop length").findByType(Slider);
