@@ -1,29 +1,14 @@
-import { execFileSync } from "node:child_process";
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { copyFile, mkdtemp, rm, writeFile } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 
-const OGR2OGR_PATH = process.env.OGR2OGR_PATH ?? "ogr2ogr";
+import { runOgr2ogr } from "./ogr2ogr.mjs";
 
 // A tile unit is 76 m at this zoom, finer than the sources. MapLibre overzooms from here.
 const MAX_TILE_ZOOM = 7;
 
 // Slightly beyond Web Mercator's limit, so that Antarctica reaches the last tile's edge.
 const CLIP_BOUNDS = ["-180", "-85.06", "180", "85.06"];
-
-const runOgr2ogr = (args) => execFileSync(OGR2OGR_PATH, args, { stdio: "inherit" });
-
-/** Throws unless ogr2ogr runs and has the PMTiles driver. */
-export const checkOgr2ogr = () => {
-    try {
-        execFileSync(OGR2OGR_PATH, ["--format", "PMTiles"], { stdio: "ignore" });
-    } catch (cause) {
-        throw new Error(
-            `"${OGR2OGR_PATH}" is missing or has no PMTiles driver. Install GDAL 3.8 or later, and put ogr2ogr on PATH or set OGR2OGR_PATH.`,
-            { cause }
-        );
-    }
-};
 
 const importLayer = async ({ features, layerName, databasePath }) => {
     const directory = path.dirname(databasePath);
@@ -50,6 +35,7 @@ export const writeArchive = async (layers, outputPath) => {
     const directory = await mkdtemp(path.join(os.tmpdir(), "skyspool-base-map-"));
     try {
         const databasePath = path.join(directory, "layers.gpkg");
+        const archivePath = path.join(directory, "tiles.pmtiles");
         const layerOptions = {};
         for (const {
             sourceLayer,
@@ -76,14 +62,14 @@ export const writeArchive = async (layers, outputPath) => {
             SIMPLIFICATION_MAX_ZOOM: 0.5,
             CONF: JSON.stringify(layerOptions)
         };
-        await rm(outputPath, { force: true });
         runOgr2ogr([
-            ...["-f", "PMTiles", outputPath, databasePath],
+            ...["-f", "PMTiles", archivePath, databasePath],
             ...Object.entries(creationOptions).flatMap(([name, value]) => [
                 "-dsco",
                 `${name}=${value}`
             ])
         ]);
+        await copyFile(archivePath, outputPath);
     } finally {
         await rm(directory, { recursive: true });
     }

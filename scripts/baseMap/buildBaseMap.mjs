@@ -2,12 +2,13 @@ import { createHash } from "node:crypto";
 import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import { checkOgr2ogr, writeArchive } from "./archive.mjs";
+import { writeArchive } from "./archive.mjs";
 import { readCities } from "./cities.mjs";
 import { createLabelLayers } from "./cityLabels.mjs";
 import { encodeCityTable } from "./cityTable.mjs";
 import { createGeographyLayers } from "./geography.mjs";
 import { listCodePoints, mergeIntoIntervals, writeGlyphs } from "./glyphs.mjs";
+import { checkOgr2ogr } from "./ogr2ogr.mjs";
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, "../../assets/baseMap");
 const VERSION_LENGTH = 12;

@@ -5,7 +5,11 @@ import env from "../../env.js";
 // GeoNames feature codes of city districts and of abandoned or destroyed settlements.
 const EXCLUDED_FEATURE_CODES = ["PPLX", "PPLH", "PPLQ", "PPLW", "PPLCH"];
 
+// Small settlements that GeoNames lists with the population of a whole region.
+const EXCLUDED_NAMES = ["Dadonghai", "Ironville", "Meads"];
+
 const DISPLAY_NAMES = {
+    "Lexington-Fayette": "Lexington",
     "New York City": "New York",
     "Washington, D.C.": "Washington"
 };
@@ -22,6 +26,7 @@ const getDisplayName = (name) =>
 export const readCities = () =>
     allCities
         .filter(({ featureCode }) => !EXCLUDED_FEATURE_CODES.includes(featureCode))
+        .filter(({ name }) => !EXCLUDED_NAMES.includes(name))
         .map(({ name, country, featureCode, population, loc }) => ({
             name: getDisplayName(name),
             country,

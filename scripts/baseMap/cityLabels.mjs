@@ -6,42 +6,52 @@ import { createSpacingGrid } from "./spacingGrid.mjs";
 const TILE_SIZE_DP = 512;
 const MAX_LABEL_LENGTH = 24;
 
-// One entry for each zoom from LABEL_MIN_ZOOM. Spacing is the distance between labels
-// on screen, and minScore keeps small towns off a wide view of an empty region.
-const ZOOM_LEVELS = [
-    { spacingDp: 84, minScore: 700000 },
-    { spacingDp: 84, minScore: 150000 },
-    { spacingDp: 88, minScore: 40000 },
-    { spacingDp: 92, minScore: 10000 },
-    { spacingDp: 96, minScore: 2000 },
-    { spacingDp: 104, minScore: 0 },
-    { spacingDp: 112, minScore: 0 }
-];
+// Labels are wide and low, so they need more room across than up and down.
+const HORIZONTAL_SPACING_DP = 70;
+const VERTICAL_SPACING_DP = 32;
+
+// One entry for each zoom from LABEL_MIN_ZOOM. Keeps small towns off a wide view.
+const MIN_SCORES = [1700000, 350000, 100000, 30000, 8000, 0, 0, 0];
 
 const FEATURE_CODE_WEIGHTS = { PPLC: 3, PPLA: 1.2 };
 
 // The limits of a US city hold a small part of its metropolitan population.
 const US_WEIGHT = 2.5;
 
-// Cities that are better known than a more populous neighbor.
+// Cities that are much better known than their population suggests.
 const PROMINENT_CITIES = [
-    "US/Miami",
-    "US/San Francisco",
-    "US/Atlanta",
-    "US/Salt Lake City",
-    "US/Minneapolis",
-    "US/St. Louis",
-    "US/New Orleans",
     "CA/Vancouver",
-    "PR/San Juan"
+    "US/Anchorage",
+    "US/Atlanta",
+    "US/Miami",
+    "US/Minneapolis",
+    "US/New Orleans",
+    "US/Salt Lake City",
+    "US/San Francisco",
+    "US/St. Louis"
 ];
-const PROMINENT_CITY_WEIGHT = 3;
+const PROMINENT_CITY_WEIGHT = 2;
 
 const getScore = ({ name, country, featureCode, population }) =>
     population *
     (FEATURE_CODE_WEIGHTS[featureCode] ?? 1) *
     (country === "US" ? US_WEIGHT : 1) *
     (PROMINENT_CITIES.includes(`${country}/${name}`) ? PROMINENT_CITY_WEIGHT : 1);
+
+/** Takes cities in descending score and keeps those with no higher score nearby. */
+const selectIsolatedCities = (cities, zoom) => {
+    const projection = geoMercator().scale((TILE_SIZE_DP * 2 ** zoom) / (2 * Math.PI));
+    const grid = createSpacingGrid(1);
+    const isolatedCities = [];
+    for (const city of cities) {
+        const [x, y] = projection([city.lon, city.lat]);
+        const point = [x / HORIZONTAL_SPACING_DP, y / VERTICAL_SPACING_DP];
+        if (!grid.hasNeighbor(point)) isolatedCities.push(city);
+        // An unlabeled city counts too, or its suburb would be labeled in its stead.
+        grid.addPoint(point);
+    }
+    return isolatedCities;
+};
 
 const createFeature = ({ name, lat, lon }, minZoom) => ({
     type: "Feature",
@@ -51,29 +61,23 @@ const createFeature = ({ name, lat, lon }, minZoom) => ({
 
 /** Returns one layer for each zoom, with the cities whose labels first appear there. */
 export const createLabelLayers = (cities) => {
-    const candidates = cities
+    const rankedCities = cities
         .filter(({ name }) => name.length <= MAX_LABEL_LENGTH)
         .map((city) => ({ ...city, score: getScore(city) }))
         .sort((a, b) => b.score - a.score);
     const labeledCities = new Set();
 
-    return ZOOM_LEVELS.map(({ spacingDp, minScore }, index) => {
+    return MIN_SCORES.map((minScore, index) => {
         const zoom = LABEL_MIN_ZOOM + index;
-        const projection = geoMercator().scale(
-            (TILE_SIZE_DP * 2 ** zoom) / (2 * Math.PI)
+        const candidates = rankedCities.filter(({ score }) => score >= minScore);
+        const newCities = selectIsolatedCities(candidates, zoom).filter(
+            (city) => !labeledCities.has(city)
         );
-        const getPoint = ({ lat, lon }) => projection([lon, lat]);
-        const grid = createSpacingGrid(spacingDp);
-        labeledCities.forEach((city) => grid.addPoint(getPoint(city)));
-
-        const features = [];
-        for (const city of candidates.filter(({ score }) => score >= minScore)) {
-            if (!grid.hasNeighbor(getPoint(city))) {
-                grid.addPoint(getPoint(city));
-                labeledCities.add(city);
-                features.push(createFeature(city, zoom));
-            }
-        }
-        return { sourceLayer: SOURCE_LAYERS.cities, minZoom: zoom, features };
+        newCities.forEach((city) => labeledCities.add(city));
+        return {
+            sourceLayer: SOURCE_LAYERS.cities,
+            minZoom: zoom,
+            features: newCities.map((city) => createFeature(city, zoom))
+        };
     });
 };

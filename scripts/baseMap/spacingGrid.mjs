@@ -1,18 +1,22 @@
-const NEIGHBOR_OFFSETS = [-1, 0, 1];
+const NEIGHBOR_OFFSETS = [-1, 0, 1].flatMap((x) => [-1, 0, 1].map((y) => [x, y]));
 
-/** A set of [x, y] points that finds a point closer than spacing in constant time. */
+/** A set of [x, y] points with a fast test for a point closer than spacing. */
 export const createSpacingGrid = (spacing) => {
     const cells = new Map();
-    const getKey = (x, y) => `${Math.floor(x / spacing)},${Math.floor(y / spacing)}`;
-    const getPoints = (x, y) => cells.get(getKey(x, y)) ?? [];
+
+    const getCell = (x, y) => {
+        const key = `${Math.floor(x / spacing)},${Math.floor(y / spacing)}`;
+        if (!cells.has(key)) cells.set(key, []);
+        return cells.get(key);
+    };
 
     return {
-        addPoint: ([x, y]) => cells.set(getKey(x, y), [...getPoints(x, y), [x, y]]),
+        addPoint: ([x, y]) => getCell(x, y).push([x, y]),
         hasNeighbor: ([x, y]) =>
-            NEIGHBOR_OFFSETS.flatMap((column) =>
-                NEIGHBOR_OFFSETS.flatMap((row) =>
-                    getPoints(x + column * spacing, y + row * spacing)
+            NEIGHBOR_OFFSETS.some(([column, row]) =>
+                getCell(x + column * spacing, y + row * spacing).some(
+                    ([otherX, otherY]) => Math.hypot(otherX - x, otherY - y) < spacing
                 )
-            ).some(([otherX, otherY]) => Math.hypot(otherX - x, otherY - y) < spacing)
+            )
     };
 };
