@@ -31,6 +31,10 @@ test("getPermission reads the status without a prompt", async () => {
 });
 
 test("requestPermission resolves to the answer", async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({
+        status: "undetermined",
+        granted: false
+    });
     Location.requestForegroundPermissionsAsync.mockResolvedValue({
         status: "granted",
         canAskAgain: true
@@ -39,6 +43,18 @@ test("requestPermission resolves to the answer", async () => {
     const response = await locationService.requestPermission();
 
     expect(response.permission).toBe("granted");
+});
+
+test("requestPermission does not prompt again once access is granted", async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({
+        status: "granted",
+        granted: true
+    });
+
+    const response = await locationService.requestPermission();
+
+    expect(response.permission).toBe("granted");
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test("getPosition resolves to the coordinates only", async () => {

@@ -1,5 +1,6 @@
 import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
 import { setImmediate as flushPromises } from "node:timers/promises";
+import { AppState } from "react-native";
 
 import { createNetworkMonitor } from "@/services/device/createNetworkMonitor";
 
@@ -12,13 +13,15 @@ const subscribe = (initialState) => {
     const values = [];
     const subscription = { remove: jest.fn() };
     addNetworkStateListener.mockReturnValue(subscription);
+    AppState.addEventListener.mockReturnValue({ remove: jest.fn() });
     getNetworkStateAsync.mockImplementation(async () => {
         if (initialState instanceof Error) throw initialState;
         return initialState;
     });
     const unsubscribe = createNetworkMonitor().subscribe((value) => values.push(value));
     const [emitState] = addNetworkStateListener.mock.lastCall;
-    return { values, emitState, subscription, unsubscribe };
+    const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+    return { values, emitState, emitAppState, subscription, unsubscribe };
 };
 
 test.each([
@@ -54,6 +57,17 @@ test("prefers an event to an initial state that arrives after it", async () => {
     await flushPromises();
 
     expect(values).toEqual([false]);
+});
+
+test("corrects an offline event from the background when the app becomes active", async () => {
+    const { values, emitState, emitAppState } = subscribe({ isConnected: true });
+    await flushPromises();
+    emitState({ isConnected: false });
+
+    emitAppState("active");
+    await flushPromises();
+
+    expect(values).toEqual([true, false, true]);
 });
 
 test("reports nothing after unsubscribing", async () => {

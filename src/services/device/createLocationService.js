@@ -10,9 +10,14 @@ export const createLocationService = () => ({
     getPermission: async () =>
         convertPermission(await Location.getForegroundPermissionsAsync()),
 
-    /** Shows the system prompt if the system still allows it. Resolves as getPermission. */
-    requestPermission: async () =>
-        convertPermission(await Location.requestForegroundPermissionsAsync()),
+    /** Prompts unless access is granted or the system refuses. Resolves as getPermission. */
+    requestPermission: async () => {
+        // On Android a repeated request pauses the activity, and asks a user who chose
+        // approximate location to change to precise.
+        const response = await Location.getForegroundPermissionsAsync();
+        if (response.granted) return convertPermission(response);
+        return convertPermission(await Location.requestForegroundPermissionsAsync());
+    },
 
     /**
      * Resolves to { lat, lon }, accurate to about 100 m. It can stay pending, so the
