@@ -1,4 +1,7 @@
-import { SECTOR_CENTERS } from "../../dev/samples/sampleLayers";
+import { isLocationInView, projectLocation } from "@/utils/geometry/camera";
+import { getFootprintRing } from "@/utils/geometry/footprint";
+
+import { SECTOR_CENTERS, getSectorExtent } from "../../dev/samples/sampleLayers";
 import {
     SHORT_PAUSED_LOOP,
     getLoadedFrames,
@@ -12,12 +15,21 @@ const selectMesoscale1 = async (app) => {
     return waitForLoop(app, "meso1");
 };
 
-const waitForCameraNear = (app, { lat, lon }) =>
-    app.waitForState(
-        ({ globe: { viewport } }) =>
-            viewport.zoom > 3.5 &&
-            Math.hypot(viewport.lat - lat, viewport.lon - lon) < 1.5
-    );
+/** Resolves once the sector's footprint is on screen and fills most of its width. */
+const waitForSectorToFit = (app, center) => {
+    const ring = getFootprintRing({
+        satellite: "east",
+        extent: getSectorExtent(center, "east")
+    });
+    return app.waitForState(({ globe }) => {
+        const view = { ...globe.viewport, ...globe.mapSize };
+        const locations = ring.map(([lon, lat]) => ({ lat, lon }));
+        if (!locations.every((location) => isLocationInView(view, location)))
+            return false;
+        const offsets = locations.map((location) => projectLocation(view, location)[0]);
+        return Math.max(...offsets) - Math.min(...offsets) > 0.75 * view.width;
+    });
+};
 
 const getNewestScanTime = (state) => getLoadedFrames(getLoop(state)).at(-1).scanTime;
 
@@ -45,7 +57,7 @@ test("a mesoscale chip flies the camera to its sector", async () => {
 
     await selectMesoscale1(app);
 
-    const { globe } = await waitForCameraNear(app, SECTOR_CENTERS.east.meso1);
+    const { globe } = await waitForSectorToFit(app, SECTOR_CENTERS.east.meso1);
     expect(globe.satellite).toBe("east");
 });
 
@@ -56,6 +68,6 @@ test("a tap on an outline selects its layer and flies to it", async () => {
 
     await app.touch.tap(await app.projectLocation(SECTOR_CENTERS.east.meso2));
 
-    const { globe } = await waitForCameraNear(app, SECTOR_CENTERS.east.meso2);
+    const { globe } = await waitForSectorToFit(app, SECTOR_CENTERS.east.meso2);
     expect(globe.layer).toBe("meso2");
 });
