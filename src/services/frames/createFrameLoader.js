@@ -87,6 +87,9 @@ export const createFrameLoader = ({ fileSystem, frameRenderer }) => {
             const { bytes, extension } = await limitRender(() =>
                 reprojectSourceFile({ frame, source, sourcePath, plan, signal })
             );
+            // Leaving the foreground aborts the job, and iOS runs no GPU work in the
+            // background: an image that was being drawn then may be blank.
+            throwIfAborted(signal);
             const writeFile = async (uri) => {
                 await fileSystem.writeBytes(uri, bytes);
                 return bytes.length;

@@ -45,6 +45,23 @@ test("the same plan is reprojected once", async () => {
     expect(reprojectFrame).toHaveBeenCalledTimes(1);
 });
 
+test("an image whose signal aborted during reprojection is not cached", async () => {
+    const { loader, reprojectFrame } = createLoader();
+    const controller = new AbortController();
+    const blankBytes = new Uint8Array(PNG_BYTES.length);
+    reprojectFrame.mockImplementationOnce(async () => {
+        controller.abort();
+        return { bytes: blankBytes, extension: "png" };
+    });
+    await Promise.allSettled([
+        loader.loadFrameImage({ ...imageRequest, signal: controller.signal })
+    ]);
+
+    await loader.loadFrameImage(imageRequest);
+
+    expect(reprojectFrame).toHaveBeenCalledTimes(2);
+});
+
 test("concurrent requests share one download", async () => {
     const { loader, feed } = createLoader();
 
