@@ -32,7 +32,7 @@ const ACTIONS = [
 ];
 
 /** Gives a screen reader actions in place of the map's drag, pinch and long-press. */
-const AccessibleGlobe = ({ children }) => {
+const AccessibleGlobe = ({ onTouchStart, children }) => {
     const { dispatch, getState } = useStore();
 
     const handleAction = ({ nativeEvent: { actionName } }) => {
@@ -51,6 +51,7 @@ const AccessibleGlobe = ({ children }) => {
             aria-label="Globe with the satellite loop"
             accessibilityActions={ACTIONS}
             onAccessibilityAction={handleAction}
+            onTouchStart={onTouchStart}
             style={StyleSheet.absoluteFill}
         >
             {children}

@@ -5,8 +5,8 @@ import { useStore } from "react-redux";
 import PinLayers from "@/components/Pins/PinLayers";
 import env from "@/env";
 import useCameraControl, { getCameraOptions } from "@/hooks/useCameraControl";
+import useCameraEvents from "@/hooks/useCameraEvents";
 import useServices from "@/hooks/useServices";
-import { cameraGestureStarted, cameraStopped } from "@/state/reducers/globeReducer";
 import { requestPinOnGlobe } from "@/state/thunks/cameraThunks";
 import { createMapStyle } from "@/utils/mapStyle";
 
@@ -22,23 +22,15 @@ const GlobeMap = ({ baseMap, isVisible }) => {
     const [isStyleLoaded, setIsStyleLoaded] = useState(false);
     const [initialCamera] = useState(() => getCameraOptions(getState().globe.viewport));
     const mapStyle = useMemo(() => createMapStyle(baseMap), [baseMap]);
+    const cameraEvents = useCameraEvents(isStyleLoaded);
 
     useCameraControl(cameraRef, isStyleLoaded && isVisible);
-
-    const handleRegionWillChange = ({ nativeEvent }) => {
-        if (nativeEvent.userInteraction) dispatch(cameraGestureStarted());
-    };
-
-    const handleRegionDidChange = ({ nativeEvent: { center, zoom, bearing } }) => {
-        if (!isStyleLoaded) return;
-        dispatch(cameraStopped({ lon: center[0], lat: center[1], zoom, bearing }));
-    };
 
     const handleLongPress = ({ nativeEvent: { lngLat } }) =>
         dispatch(requestPinOnGlobe({ lon: lngLat[0], lat: lngLat[1] }));
 
     return (
-        <AccessibleGlobe>
+        <AccessibleGlobe onTouchStart={cameraEvents.handleTouchStart}>
             <Map
                 style={styles.map}
                 mapStyle={mapStyle}
@@ -48,8 +40,9 @@ const GlobeMap = ({ baseMap, isVisible }) => {
                 logo={false}
                 touchPitch={false}
                 onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
-                onRegionWillChange={handleRegionWillChange}
-                onRegionDidChange={handleRegionDidChange}
+                onRegionWillChange={cameraEvents.handleRegionWillChange}
+                onRegionIsChanging={cameraEvents.handleRegionIsChanging}
+                onRegionDidChange={cameraEvents.handleRegionDidChange}
                 onLongPress={handleLongPress}
             >
                 <Camera
