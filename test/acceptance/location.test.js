@@ -40,6 +40,7 @@ test("check 1: with location denied, CONUS is shown and Places is empty", async 
     await app.waitForState(({ loops }) =>
         loops.byKey["conus:east"]?.frames.some(({ status }) => status === "loaded")
     );
+    await app.waitForMap();
     expect(await getCameraDistanceKm(app, CONTINENTAL_US_CENTER)).toBeLessThan(500);
 
     await app.page.getByRole("tab", { name: "Places" }).tap();

@@ -9,7 +9,7 @@ import { colors, radii, spacing } from "@/theme";
 
 const BUTTON_WIDTH = 84;
 const GAP = spacing.small;
-const FULL_SWIPE_RATIO = 0.55;
+const FULL_SWIPE_RATIO = 0.5;
 
 /** The button behind a row. It fills the space that the row's `translation` uncovers. */
 const DeleteAction = ({ translation, onFullSwipeChange, onPress }) => {
