@@ -15,6 +15,10 @@ const tapButton = (app, name) =>
     tapWhenStable(app, app.page.getByRole("button", { name }));
 const tapTab = (app, name) => tapWhenStable(app, app.page.getByRole("tab", { name }));
 
+// The card needs no imagery, and a playing loop keeps the software GPU busy.
+const openGlobe = (appOptions) =>
+    openApp({ options: { imageryService: { heldTargets: ["conus"] } }, ...appOptions });
+
 const centerMap = async (app, location) => {
     await app.waitForMap();
     await app.dispatch({
@@ -42,13 +46,13 @@ const openSheet = async (app, location) => {
 };
 
 const openFarmSheet = async () => {
-    const app = await openApp({ storedData: { places: createPlaces(["Farm"]) } });
+    const app = await openGlobe({ storedData: { places: createPlaces(["Farm"]) } });
     await openSheet(app, KANSAS);
     return app;
 };
 
 test("check 4: a pin in Kansas is listed, and has three days, a sun arc and a rain line", async () => {
-    const app = await openApp({ clock: "2026-06-02T15:07:00-05:00" });
+    const app = await openGlobe({ clock: "2026-06-02T15:07:00-05:00" });
     await dropPin(app, KANSAS, "Farm");
     await tapTab(app, "Places");
     await tapButton(app, /^Farm/);
@@ -59,7 +63,7 @@ test("check 4: a pin in Kansas is listed, and has three days, a sun arc and a ra
 });
 
 test("check 5: a pin in France has no forecast, but sunrise and sunset", async () => {
-    const app = await openApp({ clock: "2026-06-02T12:00:00Z" });
+    const app = await openGlobe({ clock: "2026-06-02T12:00:00Z" });
     await dropPin(app, LYON, "Lyon");
     await openSheet(app, LYON);
 
@@ -110,7 +114,7 @@ test.each([
     ["the Places tab", "/places"],
     ["a deep link", "/place/place-0"]
 ])("Show on globe centers the Globe on a card opened from %s", async (_, route) => {
-    const app = await openPlaceCard({ fields: LYON, route });
+    const app = await openPlaceCard({ fields: LYON, route, reducedMotion: "reduce" });
     if (route === "/places") await tapButton(app, /^Farm/);
     await tapButton(app, "Show on globe");
 

@@ -29,7 +29,7 @@ const PlaceScreen = () => {
             <MessageScreen
                 icon={MapPinOff}
                 title="Place not found"
-                message="It may have been deleted, or saved on another phone."
+                message="It may have been deleted."
                 actionLabel="See your places"
                 onAction={showPlaces}
             />

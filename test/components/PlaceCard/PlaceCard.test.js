@@ -173,6 +173,15 @@ describe("actions", () => {
         expect(screen.getByText("Cabin")).toBeOnTheScreen();
     });
 
+    test("Rename keeps text that is typed while the card closes", async () => {
+        await renderPlaceCard();
+        pressButton("Rename");
+        const input = screen.getByLabelText("Name", { includeHiddenElements: true });
+        fireEvent.changeText(input, "Cabin");
+        await advanceClock(SHEET_TRANSITION_MS);
+        expect(screen.getByLabelText("Name")).toHaveDisplayValue("Cabin");
+    });
+
     test("Delete removes the Place and closes the card", async () => {
         const { store } = await renderPlaceCard();
         pressButton("Delete");
