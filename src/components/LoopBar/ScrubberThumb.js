@@ -1,19 +1,34 @@
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { colors } from "@/theme";
 
-const MAX_WIDTH = 16;
-const SLIDE_DURATION_MS = 70;
+import { SEGMENT_GAP } from "./ScrubberTrack";
 
+const MAX_WIDTH = 22;
+const SLIDE_TIMING = { duration: 70 };
+
+/** Slides to an adjacent segment, and jumps to any other, as when the loop restarts. */
 const ScrubberThumb = ({ index, segmentWidth }) => {
-    const width = Math.min(segmentWidth, MAX_WIDTH);
+    const [step, setStep] = useState({ fromIndex: index, toIndex: index });
+    if (step.toIndex !== index) setStep({ fromIndex: step.toIndex, toIndex: index });
+
+    const isAdjacent = Math.abs(step.toIndex - step.fromIndex) === 1;
+    const width = Math.min(segmentWidth - SEGMENT_GAP, MAX_WIDTH);
     const offset = (index + 0.5) * segmentWidth - width / 2;
     const animatedStyle = useAnimatedStyle(() => ({
-        transform: [{ translateX: withTiming(offset, { duration: SLIDE_DURATION_MS }) }]
+        transform: [
+            { translateX: isAdjacent ? withTiming(offset, SLIDE_TIMING) : offset }
+        ]
     }));
 
-    return <Animated.View style={[styles.thumb, { width }, animatedStyle]} />;
+    return (
+        <Animated.View
+            testID="scrubber-thumb"
+            style={[styles.thumb, { width }, animatedStyle]}
+        />
+    );
 };
 
 const styles = StyleSheet.create({

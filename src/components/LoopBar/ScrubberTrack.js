@@ -4,6 +4,8 @@ import { useSelector } from "react-redux";
 
 import { colors, radii } from "@/theme";
 
+export const SEGMENT_GAP = 2.5;
+
 const ScrubberTrack = ({ frames }) => {
     const loopLength = useSelector((state) => state.settings.loopLength);
     const statuses =
@@ -22,7 +24,12 @@ const ScrubberTrack = ({ frames }) => {
 
 const styles = StyleSheet.create({
     track: { flexDirection: "row" },
-    segment: { flex: 1, height: 6, marginHorizontal: 1.25, borderRadius: radii.pill },
+    segment: {
+        flex: 1,
+        height: 6,
+        marginHorizontal: SEGMENT_GAP / 2,
+        borderRadius: radii.pill
+    },
     loaded: { backgroundColor: colors.overlayText },
     pending: { backgroundColor: colors.overlayTrack },
     failed: { borderWidth: 1, borderColor: colors.overlayTrack }
