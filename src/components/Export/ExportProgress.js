@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import AppText from "@/components/Common/AppText";
 import Card from "@/components/Common/Card";
@@ -25,11 +26,22 @@ const getStepStatus = (index, currentIndex) => {
 const ExportProgress = ({ job }) => {
     const currentIndex = STEPS.findIndex(({ stages }) => stages.includes(job.stage));
 
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(STEPS[currentIndex].label);
+    }, [currentIndex]);
+
     return (
         <View style={styles.container}>
             <KeepAwake />
             <VideoSummary {...job} frameCount={job.frameTimes.length} />
             <Card style={styles.container}>
+                {STEPS.map(({ label }, index) => (
+                    <ExportStep
+                        key={label}
+                        label={label}
+                        status={getStepStatus(index, currentIndex)}
+                    />
+                ))}
                 <View style={styles.progressRow}>
                     <View style={styles.progressBar}>
                         <ProgressBar progress={job.progress} label="Video progress" />
@@ -38,13 +50,6 @@ const ExportProgress = ({ job }) => {
                         {Math.round(job.progress * 100)}%
                     </AppText>
                 </View>
-                {STEPS.map(({ label }, index) => (
-                    <ExportStep
-                        key={label}
-                        label={label}
-                        status={getStepStatus(index, currentIndex)}
-                    />
-                ))}
             </Card>
             <CancelButton />
             <ExportFootnote>

@@ -27,7 +27,7 @@ const VideoPreview = ({ job }) => {
     return (
         <Card style={styles.card}>
             <Image
-                alt="First frame of the video"
+                accessible
                 aria-label="First frame of the video"
                 source={{ uri: job.posterUri }}
                 style={[styles.poster, { aspectRatio: widthPx / heightPx }]}

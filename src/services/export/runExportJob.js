@@ -95,7 +95,8 @@ export const runExportJob = async (job) => {
     const { snapshot, directory } = job;
     const { fileSystem } = job.services;
     const workDirectory = `${directory}/work`;
-    const outputUri = `${directory}/${formatVideoFileName(snapshot.frames.at(-1).scanTime)}`;
+    const fileName = formatVideoFileName(snapshot.frames.at(-1).scanTime);
+    const outputUri = `${directory}/${fileName}`;
 
     try {
         await fileSystem.makeDirectory(workDirectory);
@@ -106,11 +107,11 @@ export const runExportJob = async (job) => {
         });
         const posterBytes = await fileSystem.readBytes(imageUris[0]);
         await removeDirectory(fileSystem, workDirectory);
-        const [video] = await fileSystem.listFiles(directory);
+        const files = await fileSystem.listFiles(directory);
         throwIfAborted(job.signal);
         return {
-            outputPath: video.uri,
-            byteCount: video.byteCount,
+            outputPath: outputUri,
+            byteCount: files.find(({ name }) => name === fileName).byteCount,
             posterUri: `data:image/jpeg;base64,${fromByteArray(posterBytes)}`
         };
     } catch (error) {

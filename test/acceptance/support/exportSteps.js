@@ -14,12 +14,17 @@ export const openLoadedLoop = async ({
     loopLength = 6,
     settings,
     camera,
+    initScript,
     ...appOptions
 } = {}) => {
     const app = await openApp({
         storedData: { settings: { onboarded: true, loopLength, ...settings } },
         ...appOptions
     });
+    if (initScript) {
+        await app.page.addInitScript(initScript);
+        await app.relaunch();
+    }
     await app.dispatch({ type: "playback/playbackPaused" });
     if (camera) {
         const payload = { bearing: 0, ...camera, isAnimated: false };

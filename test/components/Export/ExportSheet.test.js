@@ -5,7 +5,7 @@ import {
     screen,
     waitFor
 } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AccessibilityInfo, AppState } from "react-native";
 
 import KeepAwake from "@/components/Common/KeepAwake";
 import ExportSheet from "@/components/Export/ExportSheet";
@@ -95,6 +95,14 @@ describe("while rendering", () => {
 
         expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 86 });
         expect(screen.getByLabelText("Making the video, in progress")).toBeOnTheScreen();
+    });
+
+    test("a screen reader announces the current step", async () => {
+        await openRenderingSheet();
+
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+            "Making the video"
+        );
     });
 
     test("the screen stays awake", async () => {
