@@ -1,4 +1,9 @@
+import env from "../../env.js";
+
 const RADAR_HISTORY_MS = 6 * 60 * 60 * 1000;
+
+// A listed scan is of use only if it can be requested until the next poll.
+const MAX_LISTED_RADAR_AGE_MS = env.RADAR_RETENTION_MS - env.RADAR_POLL_INTERVAL_MS;
 
 const getTime = (frame) => Date.parse(frame.scanTime);
 
@@ -45,13 +50,18 @@ export const trimFrames = ({ frames, loopLength, scanIntervalMs }) => {
     );
 };
 
-/** Keeps the listed scans, and saved scans that the longest loop could still show. */
+/** Keeps the downloadable scans, and saved scans that the longest loop could still show. */
 export const mergeRadarFrames = ({ heldFrames, listedFrames }) => {
-    const oldestTime = getTime(listedFrames.at(-1)) - RADAR_HISTORY_MS;
-    const savedFrames = heldFrames.filter(
-        (frame) => frame.isSaved && getTime(frame) >= oldestTime
-    );
-    return mergeFrames({ heldFrames: savedFrames, listedFrames, isRebuild: true });
+    const getAgeMs = (frame) => getTime(listedFrames.at(-1)) - getTime(frame);
+    return mergeFrames({
+        heldFrames: heldFrames.filter(
+            (frame) => frame.isSaved && getAgeMs(frame) <= RADAR_HISTORY_MS
+        ),
+        listedFrames: listedFrames.filter(
+            (frame) => getAgeMs(frame) < MAX_LISTED_RADAR_AGE_MS
+        ),
+        isRebuild: true
+    });
 };
 
 /** The scrubber's frames: every loaded one, and as many others as fit, newest first. */

@@ -5,6 +5,7 @@ import { selectDisplayedFrame } from "@/state/selectors/loopSelectors";
 import {
     selectDisplayedRadarFrame,
     selectExpectedRadarFrame,
+    selectIsRadarImageLoading,
     selectRadarLoop
 } from "@/state/selectors/radarSelectors";
 import { isLoopDelayed, isLoopUnavailable } from "@/utils/loopStatus";
@@ -19,7 +20,7 @@ const selectRadarLabel = (state, now) => {
     if (!loop) return null;
 
     const radarFrame = selectDisplayedRadarFrame(state);
-    if (radarFrame) {
+    if (radarFrame && !selectIsRadarImageLoading(state)) {
         const frameTime = selectDisplayedFrame(state)?.scanTime ?? now;
         const text = formatRadarTime(radarFrame.scanTime, frameTime);
         const isDelayed = isLoopDelayed(loop, now);

@@ -1,7 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import env from "@/env";
-import { selectView } from "@/state/reducers/globeReducer";
 import {
     frameFailed,
     frameLoaded,
@@ -9,23 +7,12 @@ import {
 } from "@/state/reducers/loopsReducer";
 import {
     selectRadarLoop,
+    selectRadarPlan,
     selectRequiredRadarFrames,
     selectUnusedRadarFrames
 } from "@/state/selectors/radarSelectors";
 import { isLoaded } from "@/utils/frameList";
-import { planRadarImage } from "@/utils/geometry/radarPlan";
 import { getRadarScanExpiry } from "@/utils/radarSync";
-
-const selectRadarPlan = createSelector(
-    [(state) => state.loops.radarRegion, selectView, (state) => state.loops.loopLength],
-    (region, view, loopLength) =>
-        planRadarImage({
-            region,
-            view,
-            // A newly listed scan is mounted before the one that it replaces is released.
-            maxPixelCount: env.RADAR_PIXEL_COUNT / (loopLength + 1)
-        })
-);
 
 const loadRadarImage = async ({ image, isDownloadAllowed, frameLoader, signal }) => {
     const source = { url: image.url };
@@ -83,15 +70,18 @@ const hasPlan = (frame, plan) =>
 /** The radar scans that need an image for the current view, newest first. */
 export const selectRadarJobs = createSelector(
     [
+        selectRadarLoop,
         selectRequiredRadarFrames,
         selectRadarPlan,
-        (state) => state.loops.radarKey,
         (state) => state.loops.radarRegion
     ],
-    (frames, plan, key, region) =>
-        frames
+    (loop, frames, plan, region) => {
+        // Only the pending poll can tell which saved scans the server still has.
+        if (!loop?.lastPoll) return [];
+        return frames
             .filter(
                 (frame) => !frame.hasFailed && !(isLoaded(frame) && hasPlan(frame, plan))
             )
-            .map((frame) => createRadarJob({ frame, key, region, plan }))
+            .map((frame) => createRadarJob({ frame, key: loop.key, region, plan }));
+    }
 );

@@ -18,7 +18,7 @@ import { LAYERS, SATELLITES, isMesoscaleLayer } from "@/utils/layers";
 import { isLoopUnavailable } from "@/utils/loopStatus";
 
 import { selectLoop, selectSectors } from "./loopSelectors";
-import { selectRadarLoop } from "./radarSelectors";
+import { selectIsRadarIncomplete, selectRadarLoop } from "./radarSelectors";
 
 // A banner is `{ type, message, actionLabel?, action? }`, or null.
 const RETRY = { actionLabel: "Try again", action: retryRequested() };
@@ -107,16 +107,20 @@ export const selectCoverageBanner = createSelector(
 );
 
 export const selectRadarBanner = createSelector(
-    [selectRadarLoop, (state) => state.globe.viewport, selectIsOnline],
-    (loop, viewport, isOnline) => {
+    [
+        selectRadarLoop,
+        selectIsRadarIncomplete,
+        (state) => state.globe.viewport,
+        selectIsOnline
+    ],
+    (loop, isIncomplete, viewport, isOnline) => {
         if (!loop) return null;
         if (!isInRadarCoverage(viewport)) {
             return { type: "radar", message: "Radar doesn’t cover this area." };
         }
 
-        const hasFailedFrame = loop.frames.some((frame) => frame.hasFailed);
         const hasFailed = loop.status === "error" || isLoopUnavailable(loop);
-        if (!hasFailed && !hasFailedFrame) return null;
+        if (!hasFailed && !isIncomplete) return null;
         return isOnline
             ? {
                   type: "radar",

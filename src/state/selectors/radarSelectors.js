@@ -1,6 +1,10 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import env from "@/env";
+import { selectView } from "@/state/reducers/globeReducer";
 import { isLoaded } from "@/utils/frameList";
+import { containsBounds } from "@/utils/geometry/bounds";
+import { planRadarImage } from "@/utils/geometry/radarPlan";
 import { matchRadarFrames } from "@/utils/radarSync";
 
 import { selectDisplayedFrame, selectLoadedFrames } from "./loopSelectors";
@@ -10,6 +14,21 @@ const NO_FRAMES = [];
 /** The radar's loop, or null while radar is off. */
 export const selectRadarLoop = (state) => state.loops.byKey[state.loops.radarKey] ?? null;
 
+/** The box and size of the radar images for the current view. */
+export const selectRadarPlan = createSelector(
+    [(state) => state.loops.radarRegion, selectView, (state) => state.loops.loopLength],
+    (region, view, loopLength) =>
+        planRadarImage({
+            region,
+            view,
+            // A newly listed scan is mounted before the one that it replaces is released.
+            maxPixelCount: env.RADAR_PIXEL_COUNT / (loopLength + 1)
+        })
+);
+
+const isPlanCovered = (frame, plan) =>
+    isLoaded(frame) && containsBounds(frame.bounds, plan.bounds);
+
 const selectRadarFrames = (state) => selectRadarLoop(state)?.frames ?? NO_FRAMES;
 
 export const selectLoadedRadarFrames = createSelector([selectRadarFrames], (frames) =>
@@ -17,7 +36,7 @@ export const selectLoadedRadarFrames = createSelector([selectRadarFrames], (fram
 );
 
 /** For each loaded satellite frame, the scan that it should show, loaded or not. */
-export const selectExpectedRadarFrames = createSelector(
+const selectExpectedRadarFrames = createSelector(
     [selectLoadedFrames, selectRadarFrames],
     matchRadarFrames
 );
@@ -35,6 +54,13 @@ export const selectRequiredRadarFrames = createSelector(
         const candidates = [...expectedFrames, radarFrames.at(-1)];
         return [...new Set(candidates.filter(Boolean))].reverse();
     }
+);
+
+/** True when a scan failed to load, and no held image of it covers the view. */
+export const selectIsRadarIncomplete = createSelector(
+    [selectRequiredRadarFrames, selectRadarPlan],
+    (frames, plan) =>
+        frames.some((frame) => frame.hasFailed && !isPlanCovered(frame, plan))
 );
 
 export const selectUnusedRadarFrames = (state) => {
@@ -58,3 +84,13 @@ export const selectExpectedRadarFrame = (state) =>
     selectDisplayedFrame(state)
         ? selectExpectedRadarFrames(state)[getDisplayedIndex(state)]
         : (selectRadarFrames(state).at(-1) ?? null);
+
+/** True while the displayed scan covers part of the view, and the rest is on its way. */
+export const selectIsRadarImageLoading = (state) => {
+    const displayedFrame = selectDisplayedRadarFrame(state);
+    return (
+        displayedFrame !== null &&
+        !isPlanCovered(displayedFrame, selectRadarPlan(state)) &&
+        !selectExpectedRadarFrame(state)?.hasFailed
+    );
+};

@@ -8,6 +8,9 @@ import {
 } from "@/state/reducers/globeReducer";
 import { radarToggled } from "@/state/reducers/loopsReducer";
 import { connectivityChanged } from "@/state/reducers/networkReducer";
+import { settingsChanged } from "@/state/reducers/settingsReducer";
+import { selectRadarBanner } from "@/state/selectors/bannerSelectors";
+import { waitForDelay } from "@/utils/abort";
 
 import {
     MINUTE_MS,
@@ -89,6 +92,47 @@ test("a radar failure is not presented as no rain", async () => {
     expect(screen.getByRole("alert")).toHaveTextContent(
         "Radar didn’t load. Rain may be missing."
     );
+});
+
+test("frames that are older than the radar's history are no radar failure", async () => {
+    await launchBanners([
+        radarToggled(),
+        layerSelected({ layer: "east_full" }),
+        settingsChanged({ loopLength: 24 })
+    ]);
+
+    expect(screen.queryByRole("alert")).toBeNull();
+});
+
+test("a relaunch with saved radar and a slow listing shows no radar failure", async () => {
+    const app = await launchBanners([radarToggled(), stopAt(38, -98)]);
+    app.unmount();
+    app.feed.overrideListing = ({ layer }, frames) =>
+        layer === "radar" ? waitForDelay(500).then(() => frames) : undefined;
+
+    const { states } = await launchBanners([], app.device);
+
+    expect(states.map(selectRadarBanner).filter(Boolean)).toEqual([]);
+});
+
+describe("when radar cannot be downloaded for a new view", () => {
+    const failDownloadsAndZoom = async (zoom) => {
+        const app = await launchBanners([radarToggled(), stopAt(38, -98)]);
+        app.fileSystem.setIsDiskFull(true);
+        await app.dispatch(cameraStopped({ lat: 38, lon: -98, zoom, bearing: 0 }));
+    };
+
+    test("a wider view says that rain may be missing", async () => {
+        await failDownloadsAndZoom(3);
+
+        expect(screen.getByRole("alert")).toHaveTextContent(/Rain may be missing/);
+    });
+
+    test("a closer view has no banner, because the held images cover it", async () => {
+        await failDownloadsAndZoom(8);
+
+        expect(screen.queryByRole("alert")).toBeNull();
+    });
 });
 
 test("a view outside radar coverage says so", async () => {

@@ -6,12 +6,13 @@ import {
 } from "react-native-gesture-handler/jest-utils";
 
 import LoopBar from "@/components/LoopBar/LoopBar";
-import { layerSelected } from "@/state/reducers/globeReducer";
+import { cameraStopped, layerSelected } from "@/state/reducers/globeReducer";
 import { radarToggled } from "@/state/reducers/loopsReducer";
 import { settingsChanged } from "@/state/reducers/settingsReducer";
 import { scrubToFraction } from "@/state/thunks/playbackThunks";
 import { colors } from "@/theme";
 
+import { waitForAbort } from "../../support/createStubFeed";
 import {
     MINUTE_MS,
     createDevice,
@@ -138,4 +139,14 @@ test("a frame without a radar scan says so", async () => {
     await app.dispatch(scrubToFraction(0));
 
     expect(screen.getByText("No radar for this frame")).toBeOnTheScreen();
+});
+
+test("radar reads as loading while its image covers only part of the view", async () => {
+    const zoomTo = (zoom) => cameraStopped({ lat: 38, lon: -98, zoom, bearing: 0 });
+    const app = await launchLoopBar({ actions: [radarToggled(), zoomTo(8)] });
+    app.feed.overrideDownload = (url, signal) => waitForAbort(signal);
+
+    await app.dispatch(zoomTo(3), 1000);
+
+    expect(screen.getByText("Loading radar…")).toBeOnTheScreen();
 });
