@@ -1,6 +1,6 @@
 import CircleSlash from "lucide-react-native/icons/circle-slash";
 import Clapperboard from "lucide-react-native/icons/clapperboard";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import Button from "@/components/Common/Button";
@@ -22,6 +22,9 @@ import ExportMessage from "./ExportMessage";
 import VideoSummary from "./VideoSummary";
 import { formatDownloadNote } from "./exportText";
 
+// Below this width, "Frames per second" does not fit beside its control.
+const MIN_WIDTH_FOR_LONG_LABEL = 375;
+
 const FPS_OPTIONS = [4, 8, 12].map((value) => ({
     value,
     label: `${value}`,
@@ -39,6 +42,7 @@ const ExportOptions = ({ snapshot, wasCancelled }) => {
     const { fps, repeatCount, hasCaption } = useSelector(selectExportOptions);
     const isOnline = useSelector((state) => state.network.isOnline);
     const byteCount = useDownloadByteCount(snapshot);
+    const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LONG_LABEL;
     const frameCount = snapshot.frames.length;
     const hasEnoughFrames = frameCount >= MIN_FRAME_COUNT;
 
@@ -56,7 +60,7 @@ const ExportOptions = ({ snapshot, wasCancelled }) => {
                 {...getVideoSize(snapshot.view)}
             />
             <Card hasSeparators>
-                <SettingRow label="Frames per second">
+                <SettingRow label={isNarrow ? "Frame rate" : "Frames per second"}>
                     <SegmentedControl
                         label="Frames per second"
                         options={FPS_OPTIONS}
