@@ -19,6 +19,7 @@ const slice = createSlice({
         permission: "undetermined",
         canAskAgain: true,
         position: null,
+        activeReadCount: 0,
         isCenteringPending: false
     },
     reducers: {
@@ -35,8 +36,13 @@ const slice = createSlice({
         positionRead(state, { payload: position }) {
             state.position = position;
         },
-        positionReadFailed(state) {
-            state.isCenteringPending = false;
+        positionReadStarted(state) {
+            state.activeReadCount += 1;
+        },
+        /** The centering stays pending while another read can still supply a position. */
+        positionReadEnded(state) {
+            state.activeReadCount -= 1;
+            if (state.activeReadCount === 0) state.isCenteringPending = false;
         }
     },
     extraReducers: (builder) => {
@@ -47,8 +53,13 @@ const slice = createSlice({
     }
 });
 
-export const { permissionRead, centeringRequested, positionRead, positionReadFailed } =
-    slice.actions;
+export const {
+    permissionRead,
+    centeringRequested,
+    positionRead,
+    positionReadStarted,
+    positionReadEnded
+} = slice.actions;
 
 export const selectIsLocationGranted = (state) => state.location.permission === "granted";
 
@@ -69,22 +80,21 @@ const centerCamera = (position) => (dispatch, getState) => {
 const readPosition =
     ({ isUserInitiated }) =>
     async (dispatch, getState, { locationService }) => {
-        let position;
-        try {
-            position = await applyTimeout(
-                locationService.getPosition({ canShowDialog: isUserInitiated }),
-                env.LOCATION_TIMEOUT_MS
-            );
-        } catch {
-            dispatch(positionReadFailed());
-            if (isUserInitiated) dispatch(noticeShown({ message: FAILURE_MESSAGE }));
-            return null;
-        }
-        if (!selectIsLocationGranted(getState())) return null;
+        dispatch(positionReadStarted());
+        const position = await applyTimeout(
+            locationService.getPosition({ canShowDialog: isUserInitiated }),
+            env.LOCATION_TIMEOUT_MS
+        ).catch(() => null);
+        const { isCenteringPending } = getState().location;
+        dispatch(positionReadEnded());
+
+        if (!position && isUserInitiated)
+            dispatch(noticeShown({ message: FAILURE_MESSAGE }));
+        if (!position || !selectIsLocationGranted(getState())) return null;
 
         dispatch(positionRead(position));
         dispatch(moveDevicePlace(position));
-        if (getState().location.isCenteringPending) dispatch(centerCamera(position));
+        if (isCenteringPending) dispatch(centerCamera(position));
         return position;
     };
 

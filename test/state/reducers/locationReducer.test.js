@@ -107,6 +107,19 @@ describe("requestLocation", () => {
         await expect(store.dispatch(requestLocation())).resolves.toBe("undetermined");
     });
 
+    // Android's prompt returns the app to the foreground, which starts a second read.
+    test("a failed syncLocation read does not cancel the centering", async () => {
+        setUpStore();
+        delayPosition(1000);
+        await store.dispatch(requestLocation());
+        locationService.getPosition = () => Promise.reject(new Error("Services are off"));
+
+        await store.dispatch(syncLocation());
+        await advanceTime(1000);
+
+        expect(getCameraRequest()).toMatchObject(KANSAS);
+    });
+
     test("a gesture during the read cancels the centering", async () => {
         setUpStore();
         delayPosition(5000);
