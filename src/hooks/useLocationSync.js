@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useDispatch } from "react-redux";
 
-import { syncLocation } from "@/state/reducers/locationReducer";
+import { syncLocation } from "@/state/thunks/locationThunks";
 
 import useIsForeground from "./useIsForeground";
 

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { shallowEqual, useDispatch, useSelector } from "react-redux";
 
 import { selectIsLoopStarting, selectPlacesInView } from "@/state/selectors/pinSelectors";
-import { refreshPlacesInSeries } from "@/state/thunks/placeWeatherThunks";
+import { refreshPlacesInSeries } from "@/state/thunks/weatherThunks";
 import { MINUTE_MS } from "@/utils/localTime";
 
 import useIsForeground from "./useIsForeground";

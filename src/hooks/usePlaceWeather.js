@@ -1,11 +1,8 @@
 import { useEffect, useMemo } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
-import {
-    refreshWeather,
-    selectRequestStatus,
-    selectWeather
-} from "@/state/reducers/weatherReducer";
+import { selectRequestStatus, selectWeather } from "@/state/reducers/weatherReducer";
+import { refreshWeather } from "@/state/thunks/weatherThunks";
 import { MINUTE_MS, resolveTimeZone } from "@/utils/localTime";
 
 import useIsForeground from "./useIsForeground";

@@ -1,6 +1,7 @@
 import { createStore } from "@/state";
 import { placesRestored } from "@/state/reducers/placesReducer";
-import { refreshWeather, selectWeather } from "@/state/reducers/weatherReducer";
+import { selectWeather } from "@/state/reducers/weatherReducer";
+import { refreshWeather } from "@/state/thunks/weatherThunks";
 
 import { createFakeWeatherService } from "./createFakeWeatherService";
 import { createNumberedPlaces } from "./createPlaces";

@@ -3,7 +3,7 @@ import { useStore } from "react-redux";
 
 import env from "@/env";
 import { cameraRequested } from "@/state/reducers/globeReducer";
-import { requestPin } from "@/state/reducers/placesReducer";
+import { requestPin } from "@/state/thunks/placeThunks";
 import { clampValue } from "@/utils/geometry/math";
 
 const MAX_LATITUDE = 80;

@@ -4,8 +4,8 @@ import { AccessibilityInfo } from "react-native";
 import { useDispatch } from "react-redux";
 
 import Button from "@/components/Common/Button";
-import { requestLocation } from "@/state/reducers/locationReducer";
 import { settingsChanged } from "@/state/reducers/settingsReducer";
+import { requestLocation } from "@/state/thunks/locationThunks";
 
 import InfoCard from "./InfoCard";
 import OnboardingPage from "./OnboardingPage";

@@ -6,7 +6,7 @@ import { ActivityIndicator } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import IconButton from "@/components/Common/IconButton";
-import { requestLocation } from "@/state/reducers/locationReducer";
+import { requestLocation } from "@/state/thunks/locationThunks";
 
 import LocationOffSheet from "./LocationOffSheet";
 

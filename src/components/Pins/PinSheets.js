@@ -3,7 +3,8 @@ import { useDispatch, useSelector } from "react-redux";
 
 import NameSheet from "@/components/Places/NameSheet";
 import { triggerHaptic } from "@/services/device/haptics";
-import { provisionalPinCleared, savePin } from "@/state/reducers/placesReducer";
+import { provisionalPinCleared } from "@/state/reducers/placesReducer";
+import { savePin } from "@/state/thunks/placeThunks";
 import { formatCoordinates, suggestPinName } from "@/utils/pinName";
 
 const PinSheets = () => {

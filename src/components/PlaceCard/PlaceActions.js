@@ -8,7 +8,7 @@ import AppText from "@/components/Common/AppText";
 import IconButton from "@/components/Common/IconButton";
 import Touchable from "@/components/Common/Touchable";
 import { cameraRequested } from "@/state/reducers/globeReducer";
-import { deletePlace } from "@/state/reducers/placesReducer";
+import { deletePlace } from "@/state/thunks/placeThunks";
 import { TOUCH_TARGET_SIZE, colors, radii, spacing } from "@/theme";
 
 const PLACE_ZOOM = 5;

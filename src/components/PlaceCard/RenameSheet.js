@@ -1,7 +1,7 @@
 import { useDispatch } from "react-redux";
 
 import NameSheet from "@/components/Places/NameSheet";
-import { renamePlace } from "@/state/reducers/placesReducer";
+import { placeRenamed } from "@/state/reducers/placesReducer";
 
 const RenameSheet = ({ place, isOpen, onClose }) => {
     const dispatch = useDispatch();
@@ -11,7 +11,7 @@ const RenameSheet = ({ place, isOpen, onClose }) => {
             isOpen={isOpen}
             title="Rename place"
             initialName={place.name}
-            onSave={(name) => dispatch(renamePlace({ id: place.id, name }))}
+            onSave={(name) => dispatch(placeRenamed({ id: place.id, name }))}
             onClose={onClose}
         />
     );

@@ -3,8 +3,9 @@ import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import Button from "@/components/Common/Button";
-import { addMyLocation, selectIsLocationGranted } from "@/state/reducers/locationReducer";
+import { selectIsLocationGranted } from "@/state/reducers/locationReducer";
 import { selectDevicePlace } from "@/state/reducers/placesReducer";
+import { addMyLocation } from "@/state/thunks/locationThunks";
 
 /** Renders only while location is granted and there is no device Place. */
 const AddLocationButton = (props) => {

@@ -7,7 +7,7 @@ import { useDispatch } from "react-redux";
 
 import useNow from "@/hooks/useNow";
 import usePlaceReordering from "@/hooks/usePlaceReordering";
-import { refreshPlaces } from "@/state/thunks/placeWeatherThunks";
+import { refreshPlaces } from "@/state/thunks/weatherThunks";
 import { colors, spacing } from "@/theme";
 
 import PlaceListFooter from "./PlaceListFooter";

@@ -6,7 +6,8 @@ import { useDispatch, useSelector } from "react-redux";
 
 import { LONG_PRESS_DELAY_MS } from "@/hooks/usePlaceReordering";
 import usePlaceWeather from "@/hooks/usePlaceWeather";
-import { deletePlace, placeReordered } from "@/state/reducers/placesReducer";
+import { placeReordered } from "@/state/reducers/placesReducer";
+import { deletePlace } from "@/state/thunks/placeThunks";
 import { colors, radii, spacing } from "@/theme";
 import { summarizePlace } from "@/utils/placeSummary";
 

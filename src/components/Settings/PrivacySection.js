@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from "react-redux";
 
 import SettingRow from "@/components/Common/SettingRow";
 import useServices from "@/hooks/useServices";
-import { requestLocation } from "@/state/reducers/locationReducer";
+import { requestLocation } from "@/state/thunks/locationThunks";
 
 import SettingsSection from "./SettingsSection";
 

@@ -1,14 +1,7 @@
 import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 
-import env from "@/env";
-import { createRequestQueue } from "@/utils/createRequestQueue";
-import { MINUTE_MS } from "@/utils/localTime";
-
 import { connectivityChanged } from "./networkReducer";
 import { devicePlaceMoved, placeRemoved, selectPlaceById } from "./placesReducer";
-
-export const MAX_CONCURRENT_PLACE_COUNT = 3;
-export const RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 const EMPTY_CACHE = {
     timeZone: null,
@@ -27,7 +20,7 @@ const PART_NAMES = ["current", "periods", "hourlyPop"];
 
 const isPartMissing = (part) => part === null || part.length === 0;
 
-const isCachePartial = (cache) =>
+export const isCachePartial = (cache) =>
     cache.isCovered && PART_NAMES.some((name) => isPartMissing(cache[name]));
 
 const slice = createSlice({
@@ -93,10 +86,15 @@ const slice = createSlice({
             })
 });
 
-export const { sunTimesComputed, weatherRestored } = slice.actions;
-const { weatherFailed, weatherReceived, weatherRequested } = slice.actions;
+export const {
+    weatherRestored,
+    weatherRequested,
+    weatherReceived,
+    weatherFailed,
+    sunTimesComputed
+} = slice.actions;
 
-const hasSameCoordinates = (first, second) =>
+export const hasSameCoordinates = (first, second) =>
     first?.lat === second?.lat && first?.lon === second?.lon;
 
 /** Returns the PlaceCache, or null when there is none for the Place's coordinates. */
@@ -110,74 +108,5 @@ export const selectWeather = (state, placeId) => {
 /** Returns "pending", "failed" (also after a partial answer) or "idle". */
 export const selectRequestStatus = (state, placeId) =>
     state.weather.requests[placeId]?.status ?? "idle";
-
-// A time in the future means that the device clock has changed.
-const isRecent = (time, maxAgeMs) => {
-    const ageMs = Date.now() - Date.parse(time);
-    return ageMs >= 0 && ageMs < maxAgeMs;
-};
-
-const isRefreshDue = (state, placeId) => {
-    const request = state.weather.requests[placeId];
-    if (request) return !isRecent(request.failedAt, RETRY_DELAY_MS);
-
-    const cache = selectWeather(state, placeId);
-    return (
-        !cache ||
-        isCachePartial(cache) ||
-        !isRecent(cache.fetchedAt, env.FORECAST_MAX_AGE_MS)
-    );
-};
-
-const requestQueues = new WeakMap();
-
-const getRequestQueue = (services) => {
-    if (!requestQueues.has(services)) {
-        requestQueues.set(services, createRequestQueue(MAX_CONCURRENT_PLACE_COUNT));
-    }
-    return requestQueues.get(services);
-};
-
-const loadWeather = (place) => async (dispatch, getState, services) => {
-    const isPlaceUnchanged = () =>
-        hasSameCoordinates(place, selectPlaceById(getState(), place.id));
-    if (!isPlaceUnchanged()) return;
-
-    const weather = await services.weatherService
-        .fetchWeather({
-            lat: place.lat,
-            lon: place.lon,
-            cachedPoint: selectWeather(getState(), place.id) ?? undefined
-        })
-        .catch(() => null);
-    if (!isPlaceUnchanged()) return;
-
-    const time = new Date(Date.now()).toISOString();
-    dispatch(
-        weather
-            ? weatherReceived({ place, weather, time })
-            : weatherFailed({ placeId: place.id, time })
-    );
-};
-
-/**
- * Loads a Place's weather when its cache has expired, or with `isForced`. With
- * `isUrgent` the request does not wait behind those of other Places. Never rejects.
- */
-export const refreshWeather =
-    ({ placeId, isForced = false, isUrgent = false }) =>
-    async (dispatch, getState, services) => {
-        const state = getState();
-        const place = selectPlaceById(state, placeId);
-        if (!place || !state.network.isOnline) return;
-        if (!isForced && !isRefreshDue(state, placeId)) return;
-
-        dispatch(weatherRequested(placeId));
-        await getRequestQueue(services).enqueue({
-            key: [placeId, place.lat, place.lon].join(),
-            task: () => dispatch(loadWeather(place)),
-            isUrgent
-        });
-    };
 
 export default slice.reducer;

@@ -3,11 +3,12 @@ import {
     layerFlightSkipped,
     selectView
 } from "@/state/reducers/globeReducer";
-import { requestPin } from "@/state/reducers/placesReducer";
 import { selectLayerExtent } from "@/state/selectors/flightSelectors";
 import { getCamera, getCameraForExtent, projectLocation } from "@/utils/geometry/camera";
 import { isLocationInExtent } from "@/utils/geometry/footprint";
 import { isMesoscaleLayer } from "@/utils/layers";
+
+import { requestPin } from "./placeThunks";
 
 const HORIZON_RATIO = 0.99;
 

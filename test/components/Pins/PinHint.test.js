@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import PinHint from "@/components/Pins/PinHint";
-import { addDevicePlace, requestPin, savePin } from "@/state/reducers/placesReducer";
+import { addDevicePlace, requestPin, savePin } from "@/state/thunks/placeThunks";
 
 import { KANSAS } from "../../support/createPlaces";
 import { renderWithStore } from "../../support/renderWithStore";

@@ -4,8 +4,9 @@ import PinLayers from "@/components/Pins/PinLayers";
 import { mapResized } from "@/state/reducers/globeReducer";
 import { permissionRead, positionRead } from "@/state/reducers/locationReducer";
 import { loopActivated, pollFailed } from "@/state/reducers/loopsReducer";
-import { placesRestored, requestPin } from "@/state/reducers/placesReducer";
+import { placesRestored } from "@/state/reducers/placesReducer";
 import { settingsChanged } from "@/state/reducers/settingsReducer";
+import { requestPin } from "@/state/thunks/placeThunks";
 
 import { createFakeWeatherService } from "../../support/createFakeWeatherService";
 import { KANSAS, createNumberedPlaces, createPlaces } from "../../support/createPlaces";

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
 
 import PinSheets from "@/components/Pins/PinSheets";
-import { requestPin } from "@/state/reducers/placesReducer";
+import { requestPin } from "@/state/thunks/placeThunks";
 
 import { renderWithStore } from "../../support/renderWithStore";
 

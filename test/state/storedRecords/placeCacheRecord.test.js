@@ -3,8 +3,9 @@ import { setImmediate as waitForWrites } from "node:timers/promises";
 import env from "@/env";
 import { createStore } from "@/state";
 import { connectStorage } from "@/state/persistence";
-import { deletePlace } from "@/state/reducers/placesReducer";
-import { refreshWeather, selectWeather } from "@/state/reducers/weatherReducer";
+import { selectWeather } from "@/state/reducers/weatherReducer";
+import { deletePlace } from "@/state/thunks/placeThunks";
+import { refreshWeather } from "@/state/thunks/weatherThunks";
 
 import { createMemoryStorage } from "../../support/createMemoryStorage";
 import { createPlaces } from "../../support/createPlaces";

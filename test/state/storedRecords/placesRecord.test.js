@@ -4,14 +4,12 @@ import { setImmediate as waitForWrites } from "node:timers/promises";
 import { createStore } from "@/state";
 import { connectStorage } from "@/state/persistence";
 import {
-    deletePlace,
     pinHintDismissed,
+    placeRenamed,
     placeReordered,
-    renamePlace,
-    requestPin,
-    savePin,
     selectPlaces
 } from "@/state/reducers/placesReducer";
+import { deletePlace, requestPin, savePin } from "@/state/thunks/placeThunks";
 import { normalizePlaceName } from "@/utils/placeName";
 
 import { createMemoryStorage } from "../../support/createMemoryStorage";
@@ -125,7 +123,7 @@ describe("any sequence of add, rename, reorder, delete and relaunch", () => {
             if (names.length < 50) names.push(normalizePlaceName(name));
         },
         rename: ({ store, names }, { id, index, name }) => {
-            store.dispatch(renamePlace({ id, name }));
+            store.dispatch(placeRenamed({ id, name }));
             if (id) names[index] = normalizePlaceName(name);
         },
         reorder: ({ store, names }, { id, index, toIndex }) => {

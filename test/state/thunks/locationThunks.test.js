@@ -5,13 +5,13 @@ import {
     cameraRequestApplied,
     cameraRequested
 } from "@/state/reducers/globeReducer";
+import { placesRestored, selectDevicePlace } from "@/state/reducers/placesReducer";
 import {
     REGIONAL_ZOOM,
     addMyLocation,
     requestLocation,
     syncLocation
-} from "@/state/reducers/locationReducer";
-import { placesRestored, selectDevicePlace } from "@/state/reducers/placesReducer";
+} from "@/state/thunks/locationThunks";
 
 import { createFakeLocationService } from "../../../dev/standIns/createFakeLocationService";
 import {

@@ -2,12 +2,10 @@ import { setImmediate as flushPromises } from "node:timers/promises";
 
 import env from "@/env";
 import { connectivityChanged } from "@/state/reducers/networkReducer";
-import { deletePlace, devicePlaceMoved } from "@/state/reducers/placesReducer";
-import {
-    MAX_CONCURRENT_PLACE_COUNT,
-    RETRY_DELAY_MS,
-    selectRequestStatus
-} from "@/state/reducers/weatherReducer";
+import { devicePlaceMoved } from "@/state/reducers/placesReducer";
+import { selectRequestStatus } from "@/state/reducers/weatherReducer";
+import { deletePlace } from "@/state/thunks/placeThunks";
+import { MAX_CONCURRENT_PLACE_COUNT, RETRY_DELAY_MS } from "@/state/thunks/weatherThunks";
 
 import { LYON } from "../../support/createPlaces";
 import { PLACE_ID, setUpWeatherStore } from "../../support/setUpWeatherStore";

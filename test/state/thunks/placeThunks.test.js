@@ -2,19 +2,21 @@ import uuid from "react-native-uuid";
 
 import { createStore } from "@/state";
 import {
-    addDevicePlace,
     cardOpened,
-    deletePlace,
-    moveDevicePlace,
+    placeRenamed,
     placeReordered,
     placesRestored,
     provisionalPinCleared,
-    renamePlace,
-    requestPin,
-    savePin,
     selectDevicePlace,
     selectPlaces
 } from "@/state/reducers/placesReducer";
+import {
+    addDevicePlace,
+    deletePlace,
+    moveDevicePlace,
+    requestPin,
+    savePin
+} from "@/state/thunks/placeThunks";
 
 import {
     KANSAS,
@@ -139,7 +141,7 @@ describe("editing", () => {
     beforeEach(() => setUpStore(createPlaces(["A", "B", "C"])));
 
     test("renaming normalizes the name", () => {
-        store.dispatch(renamePlace({ id: "place-1", name: "  " }));
+        store.dispatch(placeRenamed({ id: "place-1", name: "  " }));
 
         expect(getNames()).toEqual(["A", "Pinned place", "C"]);
     });
