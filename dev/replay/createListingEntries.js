@@ -1,7 +1,7 @@
+import { MINUTE_MS } from "../../src/utils/durations.js";
 import { formatFileName } from "./formatNames.js";
 import { getImageHeight, getListedWidths, getSectorFormat } from "./sectorFormats.js";
 
-const MINUTE_MS = 60 * 1000;
 const RETENTION_MINUTES = 10 * 24 * 60;
 
 // Byte counts differ from scan to scan, which gives gzip its real ratio.

@@ -1,6 +1,6 @@
+import { MINUTE_MS } from "../../src/utils/durations.js";
 import { getSectorFormat } from "./sectorFormats.js";
 
-const MINUTE_MS = 60 * 1000;
 const RADAR_LATENCY_MINUTES = 2;
 
 const getSeriesId = ({ layer, satellite, region }) => `${layer}/${satellite ?? region}`;

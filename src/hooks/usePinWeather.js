@@ -4,7 +4,7 @@ import { shallowEqual, useDispatch, useSelector } from "react-redux";
 
 import { selectIsLoopStarting, selectPlacesInView } from "@/state/selectors/pinSelectors";
 import { refreshPlacesInSeries } from "@/state/thunks/weatherThunks";
-import { MINUTE_MS } from "@/utils/localTime";
+import { MINUTE_MS } from "@/utils/durations";
 
 import useIsForeground from "./useIsForeground";
 

@@ -3,7 +3,8 @@ import { useDispatch, useSelector } from "react-redux";
 
 import { selectRequestStatus, selectWeather } from "@/state/reducers/weatherReducer";
 import { refreshWeather } from "@/state/thunks/weatherThunks";
-import { MINUTE_MS, resolveTimeZone } from "@/utils/localTime";
+import { MINUTE_MS } from "@/utils/durations";
+import { resolveTimeZone } from "@/utils/localTime";
 
 import useIsForeground from "./useIsForeground";
 

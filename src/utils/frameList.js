@@ -1,6 +1,7 @@
 import env from "../../env.js";
+import { HOUR_MS } from "./durations.js";
 
-const RADAR_HISTORY_MS = 6 * 60 * 60 * 1000;
+const RADAR_HISTORY_MS = 6 * HOUR_MS;
 
 // A listed scan is of use only if it can be requested until the next poll.
 const MAX_LISTED_RADAR_AGE_MS = env.RADAR_RETENTION_MS - env.RADAR_POLL_INTERVAL_MS;

@@ -1,11 +1,8 @@
 import lookUpTimeZone from "@photostructure/tz-lookup";
 import moment from "moment-timezone/builds/moment-timezone-with-data-10-year-range.js";
 
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "./durations.js";
 import { wrapLongitude } from "./geometry/longitude.js";
-
-export const MINUTE_MS = 60 * 1000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 export const isKnownTimeZone = (timeZone) => moment.tz.zone(timeZone) !== null;
 

@@ -1,4 +1,5 @@
-import { HOUR_MS, formatLocalHour } from "./localTime.js";
+import { HOUR_MS } from "./durations.js";
+import { formatLocalHour } from "./localTime.js";
 import { isWintryIcon } from "./weatherConditions.js";
 
 const HOUR_COUNT = 24;

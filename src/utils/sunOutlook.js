@@ -1,4 +1,5 @@
-import { DAY_MS, formatDuration, formatLocalTime, getLocalDate } from "./localTime.js";
+import { DAY_MS } from "./durations.js";
+import { formatDuration, formatLocalTime, getLocalDate } from "./localTime.js";
 import { getSolarDay, getSunElevation, isSunUp } from "./sunTimes.js";
 
 const SAMPLE_COUNT = 97;

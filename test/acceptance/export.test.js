@@ -1,3 +1,5 @@
+import { MINUTE_MS } from "@/utils/durations";
+
 import { startReplayServer } from "../../dev/replayServer";
 import {
     captureGlobe,
@@ -16,7 +18,6 @@ import { decodePixels } from "./support/pixels";
 import { waitUntil } from "./support/waitUntil";
 
 const FRAME_COUNT = 12;
-const MINUTE_MS = 60000;
 const RADAR_COLOR = [0, 255, 0];
 // JPEG moves a flat color by a few levels.
 const COLOR_TOLERANCE = 4;

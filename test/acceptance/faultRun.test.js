@@ -1,6 +1,8 @@
 import fc from "fast-check";
 import { setTimeout as sleep } from "node:timers/promises";
 
+import { DAY_MS } from "@/utils/durations";
+
 import {
     LAYER_WIDTHS,
     PLACES,
@@ -10,7 +12,6 @@ import {
 import { getLoadedFrames, getLoop, waitForLoop } from "./support/loops";
 
 const STEP_DURATION_MS = 700;
-const DAY_MS = 24 * 60 * 60 * 1000;
 const HTTP_FAULT_TYPES = ["stall", "reset", "truncated", "empty", "html", 403, 404, 500];
 
 const FAULTS = {

@@ -1,10 +1,11 @@
+import { MINUTE_MS } from "@/utils/durations";
+
 import { parseRadarImageUrl } from "../../dev/samples/sampleFrames";
 import { createFakeImageryService } from "../../dev/standIns/createFakeImageryService";
 import env from "../../env";
 import { getScanAngles } from "../../src/utils/geometry/fixedGrid";
 import { getMesoscaleExtent } from "../../src/utils/layers";
 
-const MINUTE = 60000;
 const CONUS = { layer: "conus", satellite: "east", frameCount: 3 };
 const MESOSCALE = { layer: "meso1", satellite: "east", frameCount: 3 };
 
@@ -39,13 +40,13 @@ describe("listings", () => {
     test("catches up with the clock", async () => {
         const service = createFakeImageryService();
         await service.listFrames(MESOSCALE);
-        jest.advanceTimersByTime(10 * MINUTE);
+        jest.advanceTimersByTime(10 * MINUTE_MS);
 
         expect(await listTimes(service, MESOSCALE)).toEqual(["18:09", "18:10", "18:11"]);
     });
 
     test("adds the age offset to every scan's age", async () => {
-        const service = createFakeImageryService({ ageOffsetMs: 60 * MINUTE });
+        const service = createFakeImageryService({ ageOffsetMs: 60 * MINUTE_MS });
 
         expect(await listTimes(service, CONUS)).toEqual(["16:45", "16:50", "16:55"]);
     });
@@ -131,7 +132,7 @@ describe("faults", () => {
         const service = createFakeImageryService({ heldTargets: ["conus"] });
         const onListed = jest.fn();
         const request = service.listFrames(CONUS).then(onListed);
-        await jest.advanceTimersByTimeAsync(MINUTE);
+        await jest.advanceTimersByTimeAsync(MINUTE_MS);
         expect(onListed).not.toHaveBeenCalled();
 
         service.release("conus");
@@ -151,7 +152,7 @@ describe("faults", () => {
     });
 
     test("times out when the delay exceeds the request timeout", async () => {
-        const service = createFakeImageryService({ delayMs: MINUTE });
+        const service = createFakeImageryService({ delayMs: MINUTE_MS });
         const request = service.listFrames(CONUS);
 
         jest.advanceTimersByTime(env.REQUEST_TIMEOUT_MS);

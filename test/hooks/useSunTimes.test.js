@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { connectivityChanged } from "@/state/reducers/networkReducer";
 import { selectWeather, sunTimesComputed } from "@/state/reducers/weatherReducer";
+import { MINUTE_MS } from "@/utils/durations";
 
 import {
     advanceClock,
@@ -30,7 +31,7 @@ test("the cached sun times change at the Place's midnight, also offline", async 
     expect(getCache().sunFetchedDate).toBe("2026-06-02");
 
     await dispatch(connectivityChanged(false));
-    await advanceClock(60000);
+    await advanceClock(MINUTE_MS);
     expect(getCache()).toMatchObject({
         sunFetchedDate: "2026-06-03",
         sun: { sunrise: expect.stringMatching(/^2026-06-03/) }

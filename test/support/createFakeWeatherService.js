@@ -1,9 +1,5 @@
-import {
-    HOUR_MS,
-    MINUTE_MS,
-    resolveTimeZone,
-    toLocalMoment
-} from "../../src/utils/localTime.js";
+import { HOUR_MS, MINUTE_MS } from "../../src/utils/durations.js";
+import { resolveTimeZone, toLocalMoment } from "../../src/utils/localTime.js";
 import { isSunUp } from "../../src/utils/sunTimes.js";
 import { getIconName } from "../../src/utils/weatherConditions.js";
 

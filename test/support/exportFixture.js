@@ -11,6 +11,7 @@ import {
     pollSucceeded,
     radarToggled
 } from "@/state/reducers/loopsReducer";
+import { MINUTE_MS } from "@/utils/durations";
 import { getFixedExtent } from "@/utils/layers";
 
 import { createFakeFileSystem } from "../../dev/standIns/createFakeFileSystem";
@@ -20,7 +21,7 @@ import { createFakeVideoEncoder } from "../../dev/standIns/createFakeVideoEncode
 import { createTestServices } from "./createTestServices";
 
 const FIRST_SCAN_TIME_MS = Date.parse("2024-09-26T12:51:00Z");
-const SCAN_INTERVAL_MS = 5 * 60 * 1000;
+const SCAN_INTERVAL_MS = 5 * MINUTE_MS;
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 const PNG_END_CHUNK = [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82];

@@ -12,7 +12,6 @@ import { PNG_BYTES, createStubFeed } from "./createStubFeed";
 import { createTestServices } from "./createTestServices";
 import { renderWithStore } from "./renderWithStore";
 
-export const MINUTE_MS = 60000;
 export const LAUNCH_TIME = Date.parse("2026-10-07T18:00:10Z");
 const LOADING_DURATION_MS = 15000;
 const STEP_DURATION_MS = 5000;

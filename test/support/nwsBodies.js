@@ -1,5 +1,6 @@
+import { HOUR_MS } from "@/utils/durations";
+
 // Builders of response bodies in the format of api.weather.gov.
-const HOUR_MS = 3600 * 1000;
 const API_ORIGIN = "https://api.weather.gov";
 
 // A Tuesday, 2:30 PM in Kansas.

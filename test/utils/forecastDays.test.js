@@ -1,10 +1,10 @@
+import { HOUR_MS } from "@/utils/durations";
 import {
     describeForecastDay,
     getForecastDays,
     getTemperatureRange,
     summarizeForecastDay
 } from "@/utils/forecastDays";
-import { HOUR_MS } from "@/utils/localTime";
 
 const TIME_ZONE = "America/Chicago";
 

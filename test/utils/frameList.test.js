@@ -1,6 +1,5 @@
+import { MINUTE_MS } from "@/utils/durations";
 import { getTimelineFrames, mergeFrames, trimFrames } from "@/utils/frameList";
-
-const MINUTE_MS = 60000;
 
 const createFrames = (minutes, fields) =>
     minutes.map((minute) => ({

@@ -1,6 +1,5 @@
+import { HOUR_MS, MINUTE_MS } from "@/utils/durations";
 import {
-    HOUR_MS,
-    MINUTE_MS,
     formatLocalTime,
     formatPastTime,
     formatReadingAge,

@@ -1,4 +1,4 @@
-import { HOUR_MS } from "@/utils/localTime";
+import { HOUR_MS } from "@/utils/durations";
 import { getRainOutlook } from "@/utils/rainOutlook";
 
 const START_TIME = Date.parse("2026-06-02T15:00-05:00");

@@ -1,4 +1,5 @@
-import { DAY_MS, getLocalDate } from "@/utils/localTime";
+import { DAY_MS } from "@/utils/durations";
+import { getLocalDate } from "@/utils/localTime";
 import { getSunElevation, getSunTimes } from "@/utils/sunTimes";
 
 const TOLERANCE_MS = 90 * 1000;

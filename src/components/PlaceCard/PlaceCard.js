@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import useNow from "@/hooks/useNow";
 import usePlaceWeather from "@/hooks/usePlaceWeather";
 import { spacing } from "@/theme";
-import { MINUTE_MS } from "@/utils/localTime";
+import { MINUTE_MS } from "@/utils/durations";
 
 import CurrentConditions from "./CurrentConditions";
 import CurrentSkeleton from "./CurrentSkeleton";

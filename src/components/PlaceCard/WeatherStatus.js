@@ -4,7 +4,8 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 
 import env from "@/env";
-import { MINUTE_MS, formatPastTime } from "@/utils/localTime";
+import { MINUTE_MS } from "@/utils/durations";
+import { formatPastTime } from "@/utils/localTime";
 
 import StatusMessage from "./StatusMessage";
 

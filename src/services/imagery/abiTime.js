@@ -1,4 +1,5 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS, MINUTE_MS } from "../../utils/durations.js";
+
 const ABI_TIME_PATTERN = /^(2\d{3})(\d{3})([01]\d|2[0-3])([0-5]\d)([0-5]\d)?$/;
 
 /** Converts UTC `YYYYDDDHHMM` or `YYYYDDDHHMMSS` to milliseconds, or null if invalid. */
@@ -27,4 +28,4 @@ export const getAbiTimeFields = (timeMs) => {
     };
 };
 
-export const getEpochMinute = (timeMs) => Math.floor(timeMs / 60000);
+export const getEpochMinute = (timeMs) => Math.floor(timeMs / MINUTE_MS);

@@ -1,8 +1,8 @@
+import { MINUTE_MS } from "../../utils/durations.js";
 import { getScanLocation } from "../../utils/geometry/fixedGrid.js";
 import { getMesoscaleExtent } from "../../utils/layers.js";
 import { MESOSCALE_NUMBERS } from "./starPaths.js";
 
-const MINUTE_MS = 60 * 1000;
 // `referenceTime` is a scan's time, so the present is up to this much later.
 const MAX_LATENCY_MS = 30 * MINUTE_MS;
 const MAX_SCAN_AGE_MS = 10 * MINUTE_MS;

@@ -11,7 +11,7 @@ import {
     weatherRequested
 } from "@/state/reducers/weatherReducer";
 import { createRequestQueue } from "@/utils/createRequestQueue";
-import { MINUTE_MS } from "@/utils/localTime";
+import { MINUTE_MS } from "@/utils/durations";
 
 export const MAX_CONCURRENT_PLACE_COUNT = 3;
 export const RETRY_DELAY_MS = 5 * MINUTE_MS;

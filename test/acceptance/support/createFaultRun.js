@@ -1,8 +1,9 @@
+import { MINUTE_MS } from "@/utils/durations";
+
 import { startReplayServer } from "../../../dev/replayServer";
 import { createPlaces } from "../../support/createPlaces";
 import { VIEWPORTS, openApp } from "./openApp";
 
-const MINUTE_MS = 60000;
 const START_TIME = Date.parse("2026-10-07T17:00:00Z");
 const SCAN_INTERVAL_MS = 5 * MINUTE_MS;
 const GRAY_LEVEL_STEP = 8;

@@ -11,9 +11,9 @@ import { connectivityChanged } from "@/state/reducers/networkReducer";
 import { settingsChanged } from "@/state/reducers/settingsReducer";
 import { selectRadarBanner } from "@/state/selectors/bannerSelectors";
 import { waitForDelay } from "@/utils/abort";
+import { MINUTE_MS } from "@/utils/durations";
 
 import {
-    MINUTE_MS,
     advanceTime,
     createDevice,
     installFakeClock,

@@ -11,14 +11,10 @@ import { radarToggled } from "@/state/reducers/loopsReducer";
 import { settingsChanged } from "@/state/reducers/settingsReducer";
 import { scrubToFraction } from "@/state/thunks/playbackThunks";
 import { colors } from "@/theme";
+import { MINUTE_MS } from "@/utils/durations";
 
 import { waitForAbort } from "../../support/createStubFeed";
-import {
-    MINUTE_MS,
-    createDevice,
-    installFakeClock,
-    launchLoops
-} from "../../support/launchLoops";
+import { createDevice, installFakeClock, launchLoops } from "../../support/launchLoops";
 
 installFakeClock();
 

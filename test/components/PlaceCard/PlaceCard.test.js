@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { settingsChanged } from "@/state/reducers/settingsReducer";
-import { HOUR_MS } from "@/utils/localTime";
+import { HOUR_MS } from "@/utils/durations";
 
 import { NOW } from "../../support/nwsBodies";
 import {

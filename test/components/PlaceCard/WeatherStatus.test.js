@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import env from "@/env";
 import { connectivityChanged } from "@/state/reducers/networkReducer";
-import { DAY_MS } from "@/utils/localTime";
+import { DAY_MS, MINUTE_MS } from "@/utils/durations";
 
 import { LYON } from "../../support/createPlaces";
 import {
@@ -43,7 +43,7 @@ test("a cache from another day shows with that day", async () => {
     const { dispatch } = await renderPlaceCard();
     await dispatch(connectivityChanged(false));
     jest.setSystemTime(Date.now() + DAY_MS);
-    await advanceClock(60000);
+    await advanceClock(MINUTE_MS);
     expect(screen.getByText("Last updated Tue 2:30 PM")).toBeOnTheScreen();
 });
 
@@ -59,7 +59,7 @@ test("an old cache shows with its time while it is refreshed", async () => {
     const { weatherService } = await renderPlaceCard();
     weatherService.pause();
     jest.setSystemTime(Date.now() + DAY_MS);
-    await advanceClock(60000);
+    await advanceClock(MINUTE_MS);
     expect(screen.getByText("Updating…")).toBeOnTheScreen();
 });
 

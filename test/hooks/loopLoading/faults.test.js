@@ -3,10 +3,10 @@ import { radarToggled } from "@/state/reducers/loopsReducer";
 import { selectVisibleImage } from "@/state/selectors/imageSelectors";
 import { selectFrames, selectLoadedFrames } from "@/state/selectors/loopSelectors";
 import { selectShownRadarFrames } from "@/state/selectors/radarSelectors";
+import { MINUTE_MS } from "@/utils/durations";
 
 import { JPEG_BYTES, createResponse, waitForAbort } from "../../support/createStubFeed";
 import {
-    MINUTE_MS,
     advanceTime,
     createDevice,
     installFakeClock,

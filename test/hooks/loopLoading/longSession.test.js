@@ -3,15 +3,10 @@ import { layerSelected } from "@/state/reducers/globeReducer";
 import { radarToggled } from "@/state/reducers/loopsReducer";
 import { selectMountedImages } from "@/state/selectors/imageSelectors";
 import { selectLoadedFrames } from "@/state/selectors/loopSelectors";
+import { HOUR_MS, MINUTE_MS } from "@/utils/durations";
 
-import {
-    MINUTE_MS,
-    advanceTime,
-    installFakeClock,
-    launchLoops
-} from "../../support/launchLoops";
+import { advanceTime, installFakeClock, launchLoops } from "../../support/launchLoops";
 
-const HOUR_MS = 60 * MINUTE_MS;
 // The stub feed's files have 8 to 20 bytes, so this holds about three loops.
 const MAX_CACHE_BYTES = 1500;
 

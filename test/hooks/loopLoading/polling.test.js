@@ -3,9 +3,9 @@ import { radarToggled, retryRequested } from "@/state/reducers/loopsReducer";
 import { connectivityChanged } from "@/state/reducers/networkReducer";
 import { settingsChanged } from "@/state/reducers/settingsReducer";
 import { selectLoadedFrames, selectLoop } from "@/state/selectors/loopSelectors";
+import { MINUTE_MS } from "@/utils/durations";
 
 import {
-    MINUTE_MS,
     advanceTime,
     createDevice,
     installFakeClock,

@@ -7,13 +7,9 @@ import {
     selectDisplayedRadarFrame,
     selectShownRadarFrames
 } from "@/state/selectors/radarSelectors";
+import { MINUTE_MS } from "@/utils/durations";
 
-import {
-    MINUTE_MS,
-    advanceTime,
-    installFakeClock,
-    launchLoops
-} from "../../support/launchLoops";
+import { advanceTime, installFakeClock, launchLoops } from "../../support/launchLoops";
 
 installFakeClock();
 

@@ -9,11 +9,11 @@ import {
 } from "@/state/selectors/imageSelectors";
 import { selectFrames, selectLoadedFrames } from "@/state/selectors/loopSelectors";
 import { scrubByStep } from "@/state/thunks/playbackThunks";
+import { MINUTE_MS } from "@/utils/durations";
 import { getFootprintBounds } from "@/utils/geometry/footprint";
 import { getMesoscaleExtent } from "@/utils/layers";
 
 import {
-    MINUTE_MS,
     advanceTime,
     createDevice,
     installFakeClock,
