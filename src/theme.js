@@ -74,6 +74,7 @@ export const spacing = { tiny: 4, small: 8, medium: 12, gutter: 16, large: 24 };
 
 export const radii = { control: 12, card: 16, sheet: 24, pill: 999 };
 
+export const MAX_FONT_SCALE = 2;
 export const TOUCH_TARGET_SIZE = 44;
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.4;

@@ -1,7 +1,7 @@
+import { waitForDelay } from "../../src/utils/abort.js";
+
 // Timers fire late. Without this allowance, the link would be idle after every chunk.
 const TIMER_SLACK_MS = 5;
-
-const sleep = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
 /** Models one link that all responses share. Without settings, nothing is delayed. */
 export const createThrottle = (initialSettings) => {
@@ -14,7 +14,7 @@ export const createThrottle = (initialSettings) => {
     };
 
     const waitForLatency = async () => {
-        if (settings?.latencyMs) await sleep(settings.latencyMs);
+        if (settings?.latencyMs) await waitForDelay(settings.latencyMs);
     };
 
     const waitForTransfer = async (byteCount) => {
@@ -22,7 +22,7 @@ export const createThrottle = (initialSettings) => {
         const nowMs = performance.now();
         const durationMs = (byteCount * 8000) / settings.bitsPerSecond;
         idleAtMs = Math.max(idleAtMs, nowMs - TIMER_SLACK_MS) + durationMs;
-        if (idleAtMs > nowMs) await sleep(idleAtMs - nowMs);
+        if (idleAtMs > nowMs) await waitForDelay(idleAtMs - nowMs);
     };
 
     return { setThrottle, waitForLatency, waitForTransfer };

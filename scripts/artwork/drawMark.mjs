@@ -1,5 +1,6 @@
 import { colors } from "../../src/theme.js";
-import { mixValues, toRadians } from "../syntheticEarth/math.mjs";
+import { toRadians } from "../../src/utils/geometry/math.js";
+import { mixValues } from "../syntheticEarth/math.mjs";
 
 // The mark is a globe with an S-shaped storm at its hub. An orbit unwinds from the globe
 // like film from a spool and ends in a loop's frames. Lengths are in globe radii, and

@@ -1,8 +1,9 @@
 import sharp from "sharp";
 
 import { getScanLocation } from "../../src/utils/geometry/fixedGrid.js";
+import { toRadians } from "../../src/utils/geometry/math.js";
 import { SATELLITES } from "../../src/utils/layers.js";
-import { clampToUnit, mixValues, smoothstep, toRadians } from "./math.mjs";
+import { clampToUnit, mixValues, smoothstep } from "./math.mjs";
 import { sampleSurface } from "./surface.mjs";
 import { sampleWeather } from "./weather.mjs";
 

@@ -4,8 +4,6 @@ export const getFraction = (value) => value - Math.floor(value);
 
 export const mixValues = (from, to, ratio) => from + (to - from) * ratio;
 
-export const toRadians = (degrees) => (degrees * Math.PI) / 180;
-
 /** GLSL's smoothstep: 0 at `start`, 1 at `end`. `start` may be greater than `end`. */
 export const smoothstep = (start, end, value) => {
     const ratio = clampToUnit((value - start) / (end - start));

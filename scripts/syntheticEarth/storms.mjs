@@ -1,4 +1,5 @@
-import { mixValues, smoothstep, toRadians } from "./math.mjs";
+import { toRadians } from "../../src/utils/geometry/math.js";
+import { mixValues, smoothstep } from "./math.mjs";
 import { advectField, sampleBillowNoise, sampleNoise } from "./noise.mjs";
 
 // Each model takes `x` (east) and `y` (north) in storm radii and returns the cloud

@@ -1,5 +1,6 @@
 import moment from "moment";
 
+import { formatCoordinates } from "./coordinateText.js";
 import { getScanLocation } from "./geometry/fixedGrid.js";
 import { findNearestCity } from "./nearestCity.js";
 
@@ -15,10 +16,6 @@ export const formatRadarTime = (radarScanTime, frameScanTime) => {
     return `Radar ${radarMoment.format(isSameDay ? "h:mm A" : "ddd h:mm A")}`;
 };
 
-const formatCoordinates = ({ lat, lon }) =>
-    `${Math.abs(lat).toFixed(1)}°${lat < 0 ? "S" : "N"} ` +
-    `${Math.abs(lon).toFixed(1)}°${lon < 0 ? "W" : "E"}`;
-
 /** Says where a sector's center is: near a city, or by coordinates at sea. */
 export const formatSectorLocation = ({ satellite, extent }) => {
     const center = getScanLocation(
@@ -31,5 +28,5 @@ export const formatSectorLocation = ({ satellite, extent }) => {
         const city = findNearestCity({ ...center, ...search });
         if (city) return `near ${city.name}`;
     }
-    return formatCoordinates(center);
+    return formatCoordinates(center, 1);
 };

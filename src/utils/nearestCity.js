@@ -1,10 +1,10 @@
 import { createCityTable } from "../../assets/baseMap/cityTable.js";
 import { decodeCell, getCellIndexes } from "./baseMap/cityCells.js";
+import { toDegrees, toRadians } from "./geometry/math.js";
 
 const EARTH_RADIUS_KM = 6371;
 const MAX_SURFACE_DISTANCE_KM = Math.PI * EARTH_RADIUS_KM;
 const INITIAL_RADIUS_KM = 50;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 let cityTable = null;
 
@@ -16,21 +16,20 @@ const readCell = (cellIndex) => {
 
 const getDistanceKm = (from, to) => {
     const haversine =
-        Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
-        Math.cos(from.lat * RADIANS_PER_DEGREE) *
-            Math.cos(to.lat * RADIANS_PER_DEGREE) *
-            Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2) ** 2;
+        Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+        Math.cos(toRadians(from.lat)) *
+            Math.cos(toRadians(to.lat)) *
+            Math.sin(toRadians(to.lon - from.lon) / 2) ** 2;
     return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 };
 
 const getCircleBounds = ({ lat, lon }, radiusKm) => {
     const radius = radiusKm / EARTH_RADIUS_KM;
-    const latRadius = radius / RADIANS_PER_DEGREE;
+    const latRadius = toDegrees(radius);
     const containsPole = Math.abs(lat) + latRadius >= 90;
     const lonRadius = containsPole
         ? 180
-        : Math.asin(Math.sin(radius) / Math.cos(lat * RADIANS_PER_DEGREE)) /
-          RADIANS_PER_DEGREE;
+        : toDegrees(Math.asin(Math.sin(radius) / Math.cos(toRadians(lat))));
     return {
         n: lat + latRadius,
         s: lat - latRadius,

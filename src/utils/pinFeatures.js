@@ -1,4 +1,5 @@
 import { wrapLongitude } from "./geometry/longitude.js";
+import { toRadians } from "./geometry/math.js";
 import { canDrawLabel } from "./mapStyle.js";
 
 /** Returns GeoJSON points. Every field but `lat` and `lon` becomes a property. */
@@ -17,7 +18,7 @@ export const formatPinLabel = (name, temperature) =>
 
 /** A press reports every feature within a finger's width, in no defined order. */
 export const findNearestFeature = (features, [pressLon, pressLat]) => {
-    const lonScale = Math.cos((pressLat * Math.PI) / 180);
+    const lonScale = Math.cos(toRadians(pressLat));
     const distances = features.map(({ geometry }) => {
         const [lon, lat] = geometry.coordinates;
         return Math.hypot(wrapLongitude(lon - pressLon) * lonScale, lat - pressLat);

@@ -14,10 +14,3 @@ export const suggestPinName = (location) => {
     });
     return distantCity ? `Near ${distantCity.name}` : "";
 };
-
-const formatAngle = (degrees, positiveSuffix, negativeSuffix) =>
-    `${Math.abs(degrees).toFixed(2)}° ${degrees < 0 ? negativeSuffix : positiveSuffix}`;
-
-/** Returns "38.50° N, 98.00° W". */
-export const formatCoordinates = ({ lat, lon }) =>
-    `${formatAngle(lat, "N", "S")}, ${formatAngle(lon, "E", "W")}`;

@@ -13,7 +13,7 @@ test("a sector over land is named after the nearest large city", () => {
 });
 
 test("a sector at sea is named by its coordinates", () => {
-    expect(formatSectorAt({ lat: 27, lon: -55.5 })).toBe("27.0°N 55.5°W");
+    expect(formatSectorAt({ lat: 27, lon: -55.5 })).toBe("27.0° N, 55.5° W");
 });
 
 test("the radar time has a weekday only when the frame is from another day", () => {

@@ -5,7 +5,8 @@ import NameSheet from "@/components/Places/NameSheet";
 import { triggerHaptic } from "@/services/device/haptics";
 import { provisionalPinCleared } from "@/state/reducers/placesReducer";
 import { savePin } from "@/state/thunks/placeThunks";
-import { formatCoordinates, suggestPinName } from "@/utils/pinName";
+import { formatCoordinates } from "@/utils/coordinateText";
+import { suggestPinName } from "@/utils/pinName";
 
 const PinSheets = () => {
     const dispatch = useDispatch();

@@ -2,6 +2,7 @@ import { area, line } from "d3-shape";
 import Svg, { Circle, Line, Path } from "react-native-svg";
 
 import { colors } from "@/theme";
+import { toRadians } from "@/utils/geometry/math";
 
 const HALO_RADIUS = 12;
 
@@ -9,7 +10,7 @@ const HALO_RADIUS = 12;
 const isAboveHorizon = ({ elevation }) => elevation > -0.05;
 
 // The exponential gives the day more of the chart than the night, without a corner.
-const getLevel = ({ elevation }) => Math.exp(0.6 * Math.sin((elevation * Math.PI) / 180));
+const getLevel = ({ elevation }) => Math.exp(0.6 * Math.sin(toRadians(elevation)));
 
 // The chart always has room on both sides of the horizon, also in polar day and night.
 const REQUIRED_POINTS = [{ elevation: -10 }, { elevation: 10 }];

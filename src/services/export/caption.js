@@ -1,16 +1,17 @@
 import moment from "moment";
 
 import { SATELLITES } from "@/utils/layers";
+import { formatRadarTime } from "@/utils/loopText";
 
 // A frame without radar echoes would otherwise read as a frame without rain.
-const formatRadarTime = (radarScanTime) =>
-    radarScanTime ? `Radar ${moment(radarScanTime).format("h:mm A")}` : "No radar scan";
+const describeRadar = ({ radarScanTime, scanTime }) =>
+    radarScanTime ? formatRadarTime(radarScanTime, scanTime) : "No radar scan";
 
 export const formatCaption = ({ frame, hasRadar }) => ({
     title: moment(frame.scanTime).format("ddd, MMM D, YYYY · h:mm A"),
     subtitle: [
         moment.utc(frame.scanTime).format("HH:mm [UTC]"),
         `NOAA ${SATELLITES[frame.satellite].name}`,
-        ...(hasRadar ? [formatRadarTime(frame.radarScanTime)] : [])
+        ...(hasRadar ? [describeRadar(frame)] : [])
     ].join(" · ")
 });

@@ -3,6 +3,7 @@ import { toByteArray } from "base64-js";
 import env from "@/env";
 import { throwIfAborted } from "@/utils/abort";
 import { wrapLongitude } from "@/utils/geometry/longitude";
+import { getMercatorY } from "@/utils/geometry/mercator";
 import { createSnapshotStyle } from "@/utils/mapStyle";
 import { applyTimeout } from "@/utils/timeout";
 
@@ -16,8 +17,7 @@ const getWorldSize = (zoom) => TILE_SIZE * 2 ** zoom;
  */
 export const isSnapshotCameraClamped = ({ lat, zoom, height }) => {
     const worldSize = getWorldSize(zoom);
-    const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180));
-    const equatorOffset = (worldSize * Math.abs(mercatorY)) / (2 * Math.PI);
+    const equatorOffset = (worldSize * Math.abs(getMercatorY(lat))) / (2 * Math.PI);
     return zoom < 0 || height / 2 + equatorOffset > worldSize / 2;
 };
 

@@ -1,4 +1,5 @@
 import env from "@/env";
+import { clampValue } from "@/utils/geometry/math";
 
 export const MIN_FRAME_COUNT = 2;
 
@@ -41,7 +42,7 @@ export const getSmallerVideoSize = (view, rejectedSize) => {
 
 export const getBitRate = ({ widthPx, heightPx, fps }) => {
     const bitRate = Math.round(widthPx * heightPx * fps * BITS_PER_PIXEL);
-    return Math.min(Math.max(bitRate, MIN_BIT_RATE), MAX_BIT_RATE);
+    return clampValue(bitRate, MIN_BIT_RATE, MAX_BIT_RATE);
 };
 
 export const getDurationSeconds = ({ frameCount, fps, repeatCount }) =>

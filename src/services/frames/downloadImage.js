@@ -1,12 +1,10 @@
 import env from "../../../env.js";
 import { throwIfAborted } from "../../utils/abort.js";
+import { hasBytesAt } from "../../utils/bytes.js";
 
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 const PNG_END_CHUNK = [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82];
-
-const hasBytesAt = (bytes, offset, expectedBytes) =>
-    expectedBytes.every((value, index) => bytes[offset + index] === value);
 
 // A satellite source is a JPEG with a listed byte count; a radar source is a PNG without.
 export const getSourceExtension = (source) => (source.byteCount ? "jpg" : "png");

@@ -1,6 +1,7 @@
 import proj4 from "proj4";
 
 import env from "../../../env.js";
+import { clampValue } from "../../utils/geometry/math.js";
 import { RADAR_REGIONS } from "../../utils/layers.js";
 import { parseRadarTimes } from "./parseRadarTimes.js";
 
@@ -15,7 +16,7 @@ export const getRadarLayerName = (region) => `${region}_cref_qcd`;
 const projectBounds = ({ w, s, e, n }) =>
     [...webMercator.forward([w, s]), ...webMercator.forward([e, n])].map(Math.round);
 
-const clampImageSize = (size) => Math.min(Math.max(Math.round(size), 1), MAX_IMAGE_SIZE);
+const clampImageSize = (size) => clampValue(Math.round(size), 1, MAX_IMAGE_SIZE);
 
 const getRegionImageSize = (region) => {
     const [minX, minY, maxX, maxY] = projectBounds(RADAR_REGIONS[region]);

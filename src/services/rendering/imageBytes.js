@@ -1,3 +1,5 @@
+import { hasBytesAt } from "../../utils/bytes.js";
+
 const FORMATS = [
     { name: "JPEG", signature: [0xff, 0xd8], endMarker: [0xff, 0xd9] },
     {
@@ -10,9 +12,6 @@ const FORMATS = [
 // Some encoders pad a file after its end marker.
 const MAX_TRAILER_LENGTH = 64;
 
-const hasBytesAt = (bytes, expected, offset) =>
-    expected.every((value, index) => bytes[offset + index] === value);
-
 /** Skia.Data.fromBytes reads a view's whole buffer, so a partial view is copied. */
 export const toWholeBuffer = (bytes) =>
     bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
@@ -22,11 +21,11 @@ export const toWholeBuffer = (bytes) =>
  * without an error and fill in the missing rows.
  */
 export const validateImageBytes = (bytes) => {
-    const format = FORMATS.find(({ signature }) => hasBytesAt(bytes, signature, 0));
+    const format = FORMATS.find(({ signature }) => hasBytesAt(bytes, 0, signature));
     const trailer = bytes.subarray(-MAX_TRAILER_LENGTH);
     if (
         format &&
-        !trailer.some((_, index) => hasBytesAt(trailer, format.endMarker, index))
+        !trailer.some((_, index) => hasBytesAt(trailer, index, format.endMarker))
     ) {
         throw new Error(`The ${format.name} file of ${bytes.length} bytes is truncated`);
     }
