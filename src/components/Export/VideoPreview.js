@@ -1,10 +1,10 @@
-import { Image, StyleSheet, View } from "react-native";
+import { Image, StyleSheet } from "react-native";
 
-import AppText from "@/components/Common/AppText";
 import Card from "@/components/Common/Card";
 import { getDurationSeconds } from "@/services/export/videoFormat";
 import { colors, radii, spacing } from "@/theme";
 
+import VideoFigure from "./VideoFigure";
 import { formatByteCount, formatSeconds } from "./exportText";
 
 const VideoPreview = ({ job }) => {
@@ -34,14 +34,13 @@ const VideoPreview = ({ job }) => {
             />
             <Card hasSeparators style={styles.details}>
                 {details.map(({ value, label }) => (
-                    <View key={label} accessible style={styles.detail}>
-                        <AppText variant="sheetTitle" maxFontSizeMultiplier={1.3}>
-                            {value}
-                        </AppText>
-                        <AppText variant="secondary" color="secondaryText">
-                            {label}
-                        </AppText>
-                    </View>
+                    <VideoFigure
+                        key={label}
+                        value={value}
+                        label={label}
+                        maxFontScale={1.3}
+                        style={styles.detail}
+                    />
                 ))}
             </Card>
         </Card>

@@ -1,10 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import AppText from "@/components/Common/AppText";
 import Card from "@/components/Common/Card";
 import { getDurationSeconds } from "@/services/export/videoFormat";
 import { spacing } from "@/theme";
 
+import VideoFigure from "./VideoFigure";
 import { formatSeconds } from "./exportText";
 
 const VideoSummary = ({ frameCount, fps, repeatCount, widthPx, heightPx }) => {
@@ -26,19 +26,14 @@ const VideoSummary = ({ frameCount, fps, repeatCount, widthPx, heightPx }) => {
     return (
         <Card style={styles.card}>
             {figures.map(({ label, value, spokenText }) => (
-                <View
+                <VideoFigure
                     key={label}
-                    accessible
+                    value={value}
+                    label={label}
+                    maxFontScale={1.6}
                     aria-label={spokenText}
                     style={styles.figure}
-                >
-                    <AppText variant="sheetTitle" maxFontSizeMultiplier={1.6}>
-                        {value}
-                    </AppText>
-                    <AppText variant="secondary" color="secondaryText">
-                        {label}
-                    </AppText>
-                </View>
+                />
             ))}
         </Card>
     );
