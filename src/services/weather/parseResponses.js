@@ -38,13 +38,13 @@ const createQuantitySchema = (converters) =>
 const createBoundedSchema = (schema, min, max) =>
     toOptional(z.pipe(schema, z.number().check(z.gte(min), z.lte(max))));
 
-const timeSchema = mapSchema(z.iso.datetime({ offset: true }), (time) =>
+const TIME_SCHEMA = mapSchema(z.iso.datetime({ offset: true }), (time) =>
     new Date(time).toISOString()
 );
-const shortTextSchema = createTextSchema(MAX_SHORT_TEXT_LENGTH);
-const identifierSchema = z.string().check(z.regex(/^[\w-]{1,20}$/));
-const linkSchema = z.string().check(z.maxLength(MAX_LINK_LENGTH));
-const temperatureSchema = createBoundedSchema(
+const SHORT_TEXT_SCHEMA = createTextSchema(MAX_SHORT_TEXT_LENGTH);
+const IDENTIFIER_SCHEMA = z.string().check(z.regex(/^[\w-]{1,20}$/));
+const LINK_SCHEMA = z.string().check(z.maxLength(MAX_LINK_LENGTH));
+const TEMPERATURE_SCHEMA = createBoundedSchema(
     createQuantitySchema({
         "wmoUnit:degC": keepValue,
         "wmoUnit:degF": convertFahrenheitToCelsius
@@ -52,82 +52,82 @@ const temperatureSchema = createBoundedSchema(
     -100,
     70
 );
-const percentSchema = createBoundedSchema(
+const PERCENT_SCHEMA = createBoundedSchema(
     createQuantitySchema({ "wmoUnit:percent": keepValue }),
     0,
     100
 );
-const directionSchema = createBoundedSchema(
+const DIRECTION_SCHEMA = createBoundedSchema(
     createQuantitySchema({ "wmoUnit:degree_(angle)": keepValue }),
     0,
     360
 );
 // An hourly forecast gives its wind as text, such as "5 mph".
-const mphTextSchema = mapSchema(z.string().check(z.regex(/^\d+ mph$/)), (text) =>
+const MPH_TEXT_SCHEMA = mapSchema(z.string().check(z.regex(/^\d+ mph$/)), (text) =>
     convertMphToKph(parseInt(text, 10))
 );
-const windSchema = createBoundedSchema(
-    z.union([createQuantitySchema({ "wmoUnit:km_h-1": keepValue }), mphTextSchema]),
+const WIND_SCHEMA = createBoundedSchema(
+    z.union([createQuantitySchema({ "wmoUnit:km_h-1": keepValue }), MPH_TEXT_SCHEMA]),
     0,
     500
 );
-const compassPointSchema = toOptional(
+const COMPASS_POINT_SCHEMA = toOptional(
     mapSchema(z.enum(COMPASS_POINTS), (point) => COMPASS_POINTS.indexOf(point) * 22.5)
 );
 
-const pointSchema = z.object({
+const POINT_SCHEMA = z.object({
     properties: z.object({
-        gridId: toOptional(identifierSchema),
-        forecast: z.nullable(linkSchema),
-        forecastHourly: toOptional(linkSchema),
-        observationStations: toOptional(linkSchema),
+        gridId: toOptional(IDENTIFIER_SCHEMA),
+        forecast: z.nullable(LINK_SCHEMA),
+        forecastHourly: toOptional(LINK_SCHEMA),
+        observationStations: toOptional(LINK_SCHEMA),
         timeZone: toOptional(z.string())
     })
 });
 
-const periodSchema = z.object({
-    name: shortTextSchema,
-    startTime: timeSchema,
-    endTime: timeSchema,
+const PERIOD_SCHEMA = z.object({
+    name: SHORT_TEXT_SCHEMA,
+    startTime: TIME_SCHEMA,
+    endTime: TIME_SCHEMA,
     isDaytime: z.boolean(),
     temperature: z.optional(z.unknown()),
     temperatureUnit: toOptional(z.string()),
-    probabilityOfPrecipitation: percentSchema,
-    relativeHumidity: percentSchema,
-    windSpeed: windSchema,
-    windDirection: compassPointSchema,
-    icon: toOptional(linkSchema),
-    shortForecast: shortTextSchema,
+    probabilityOfPrecipitation: PERCENT_SCHEMA,
+    relativeHumidity: PERCENT_SCHEMA,
+    windSpeed: WIND_SCHEMA,
+    windDirection: COMPASS_POINT_SCHEMA,
+    icon: toOptional(LINK_SCHEMA),
+    shortForecast: SHORT_TEXT_SCHEMA,
     detailedForecast: createTextSchema(MAX_LONG_TEXT_LENGTH)
 });
 
-const forecastSchema = z.object({
-    properties: z.object({ periods: z.array(toOptional(periodSchema)) })
+const FORECAST_SCHEMA = z.object({
+    properties: z.object({ periods: z.array(toOptional(PERIOD_SCHEMA)) })
 });
 
-const stationSchema = z.object({
+const STATION_SCHEMA = z.object({
     properties: z.object({
-        stationIdentifier: identifierSchema,
-        name: shortTextSchema
+        stationIdentifier: IDENTIFIER_SCHEMA,
+        name: SHORT_TEXT_SCHEMA
     })
 });
 
-const stationsSchema = z.object({ features: z.array(toOptional(stationSchema)) });
+const STATIONS_SCHEMA = z.object({ features: z.array(toOptional(STATION_SCHEMA)) });
 
-const observationSchema = z.object({
+const OBSERVATION_SCHEMA = z.object({
     properties: z.object({
-        timestamp: timeSchema,
-        textDescription: shortTextSchema,
-        icon: toOptional(linkSchema),
-        temperature: temperatureSchema,
-        windSpeed: windSchema,
-        windDirection: directionSchema,
-        relativeHumidity: percentSchema
+        timestamp: TIME_SCHEMA,
+        textDescription: SHORT_TEXT_SCHEMA,
+        icon: toOptional(LINK_SCHEMA),
+        temperature: TEMPERATURE_SCHEMA,
+        windSpeed: WIND_SCHEMA,
+        windDirection: DIRECTION_SCHEMA,
+        relativeHumidity: PERCENT_SCHEMA
     })
 });
 
 const getPeriodTempC = ({ temperature, temperatureUnit }) =>
-    temperatureSchema.parse(
+    TEMPERATURE_SCHEMA.parse(
         typeof temperature === "number"
             ? { unitCode: `wmoUnit:deg${temperatureUnit}`, value: temperature }
             : temperature
@@ -136,7 +136,7 @@ const getPeriodTempC = ({ temperature, temperatureUnit }) =>
 // Each parser throws a ZodError for a body of another shape.
 
 export const parsePoint = (body) => {
-    const { properties } = pointSchema.parse(body);
+    const { properties } = POINT_SCHEMA.parse(body);
     return {
         gridId: properties.gridId,
         forecastUrl: properties.forecast,
@@ -148,8 +148,7 @@ export const parsePoint = (body) => {
 
 /** Parses a 12-hour or an hourly forecast, without its invalid periods. */
 export const parsePeriods = (body) =>
-    forecastSchema
-        .parse(body)
+    FORECAST_SCHEMA.parse(body)
         .properties.periods.filter(Boolean)
         .map((period) => ({
             name: period.name,
@@ -167,8 +166,7 @@ export const parsePeriods = (body) =>
         }));
 
 export const parseStations = (body) =>
-    stationsSchema
-        .parse(body)
+    STATIONS_SCHEMA.parse(body)
         .features.filter(Boolean)
         .map(({ properties: { stationIdentifier, name } }) => ({
             id: stationIdentifier,
@@ -176,7 +174,7 @@ export const parseStations = (body) =>
         }));
 
 export const parseObservation = (body) => {
-    const { properties } = observationSchema.parse(body);
+    const { properties } = OBSERVATION_SCHEMA.parse(body);
     return {
         observedAt: properties.timestamp,
         tempC: properties.temperature,
