@@ -12,7 +12,6 @@ export const colors = {
     sun: "#ffd166",
     caution: "#ffb547",
     destructive: "#d93a3a",
-    destructiveText: "#ff8585",
     destructiveLabel: "#ffffff",
     coolTemperature: "#7fd6c9",
 

@@ -1,5 +1,1 @@
-import PlacesScreen from "@/components/Places/PlacesScreen";
-
-const PlacesRoute = () => <PlacesScreen />;
-
-export default PlacesRoute;
+export { default } from "@/components/Places/PlacesScreen";

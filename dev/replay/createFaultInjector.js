@@ -24,8 +24,6 @@ const FAULTS = {
     500: () => createErrorPage(500)
 };
 
-export const FAULT_TYPES = Object.keys(FAULTS);
-
 /** Returns the URL that a 301 fault redirected from, or `url` itself. */
 export const removeRedirectPrefix = (url) =>
     url.startsWith(REDIRECT_PREFIX) ? url.slice(REDIRECT_PREFIX.length) : url;

@@ -13,7 +13,7 @@ const INVISIBLE_TEXT =
 export const countCharacters = (text) => collectGraphemes(text).length;
 
 /** Cuts `text` to MAX_PLACE_NAME_LENGTH grapheme clusters. */
-export const truncatePlaceName = (text) =>
+const truncatePlaceName = (text) =>
     collectGraphemes(text).slice(0, env.MAX_PLACE_NAME_LENGTH).join("");
 
 /** Returns a trimmed, single-line, visible name within the length limit. */

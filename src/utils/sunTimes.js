@@ -3,7 +3,7 @@ import { getPosition, getTimes } from "suncalc";
 import { resolveTimeZone, toLocalMoment } from "./localTime.js";
 
 // The apparent altitude of the sun's center when its upper edge touches the horizon.
-export const HORIZON_ALTITUDE_DEGREES = -0.35;
+const HORIZON_ALTITUDE_DEGREES = -0.35;
 
 /** Returns suncalc's times for the local date of `now`. */
 export const getSolarDay = ({ lat, lon, timeZone, now = Date.now() }) => {

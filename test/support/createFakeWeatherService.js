@@ -20,7 +20,7 @@ const STORMS = { day: "Thunderstorms likely", night: "Thunderstorms likely", pop
 const SNOW = { day: "Light snow likely", night: "Light snow likely", pop: 60 };
 
 // Each pattern lists the conditions of consecutive 12-hour periods, and repeats.
-export const WEATHER_PATTERNS = {
+const WEATHER_PATTERNS = {
     stormy: [PARTLY_CLOUDY, STORMS, SHOWERS, MOSTLY_CLOUDY, CLEAR, CLEAR],
     showery: [SHOWERS, MOSTLY_CLOUDY, PARTLY_CLOUDY, SHOWERS, STORMS, PARTLY_CLOUDY],
     dry: [CLEAR, CLEAR, PARTLY_CLOUDY, CLEAR, MOSTLY_CLOUDY, PARTLY_CLOUDY],

@@ -26,7 +26,7 @@ const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 const PNG_END_CHUNK = [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82];
 
-export const SOURCE_BYTE_COUNT = 100e3;
+const SOURCE_BYTE_COUNT = 100e3;
 
 export const getScanTime = (index) =>
     new Date(FIRST_SCAN_TIME_MS + index * SCAN_INTERVAL_MS).toISOString();

@@ -8,7 +8,6 @@ const ESTIMATED_RADAR_BYTE_COUNT = 200e3;
 
 const selectFrameSource = ({ frame, view, maxSourceWidth }) => {
     const { sourceWidth } = planImage({
-        layer: frame.layer,
         satellite: frame.satellite,
         extent: frame.extent,
         view,

@@ -10,7 +10,7 @@ const REGION_IMAGE_WIDTH = 2048;
 
 const webMercator = proj4("EPSG:3857");
 
-export const getRadarLayerName = (region) => `${region}_cref_qcd`;
+const getRadarLayerName = (region) => `${region}_cref_qcd`;
 
 /** Returns [minX, minY, maxX, maxY] in whole meters. */
 const projectBounds = ({ w, s, e, n }) =>

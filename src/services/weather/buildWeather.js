@@ -2,8 +2,8 @@ import { isSunUp } from "../../utils/sunTimes.js";
 import { getIconName, toSentenceCase } from "../../utils/weatherConditions.js";
 
 // More than the card shows, so that a stored forecast fills it a day later.
-export const MAX_PERIOD_COUNT = 10;
-export const MAX_HOUR_COUNT = 48;
+const MAX_PERIOD_COUNT = 10;
+const MAX_HOUR_COUNT = 48;
 
 const dropEnded = (periods, now) =>
     periods.filter(({ endTime }) => Date.parse(endTime) > now);
