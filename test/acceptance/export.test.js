@@ -5,7 +5,6 @@ import {
     captureGlobe,
     createVideo,
     getExportSheet,
-    getLoadedFrames,
     listExportFiles,
     openExportSheet,
     openLoadedLoop,
@@ -13,6 +12,7 @@ import {
     setServiceControls,
     tapSheetButton
 } from "./support/exportSteps";
+import { getLoadedFrames } from "./support/loops";
 import { VIEWPORTS } from "./support/openApp";
 import { decodePixels } from "./support/pixels";
 import { waitUntil } from "./support/waitUntil";
@@ -145,7 +145,8 @@ test("check 10: radar at 30% is 30% of every exported frame, as on the globe", a
         payload: { radarOpacity: 30 }
     });
     await app.waitForState(
-        (state) => getLoadedFrames(state, state.loops.radarKey).length === loopLength
+        (state) =>
+            getLoadedFrames(state.loops.byKey[state.loops.radarKey]).length === loopLength
     );
     await openExportSheet(app);
 

@@ -8,12 +8,13 @@ import { placesRestored } from "@/state/reducers/placesReducer";
 
 import { createFakeWeatherService } from "../support/createFakeWeatherService";
 import { createPlaces } from "../support/createPlaces";
-import { advanceClock, setUpFakeClock } from "../support/renderPlaceCard";
+import { advanceTime, installFakeClock } from "../support/fakeClock";
+import { NOW } from "../support/nwsBodies";
 import { renderWithStore } from "../support/renderWithStore";
 
 const [PLACE] = createPlaces(["Farm"]);
 
-setUpFakeClock();
+installFakeClock(NOW);
 beforeEach(() => {
     AppState.currentState = "active";
     AppState.addEventListener.mockClear();
@@ -30,7 +31,7 @@ const renderSubscriber = async ({ isEnabled = true, actions = [] } = {}) => {
         services: { weatherService },
         actions: [placesRestored([PLACE]), ...actions]
     });
-    await advanceClock(0);
+    await advanceTime(0);
     return { ...result, requests: weatherService.requests };
 };
 
@@ -49,14 +50,14 @@ test("nothing is requested without isEnabled", async () => {
 
 test("the weather is requested again when its cache expires", async () => {
     const { requests } = await renderSubscriber();
-    await advanceClock(env.FORECAST_MAX_AGE_MS);
+    await advanceTime(env.FORECAST_MAX_AGE_MS);
     expect(requests).toHaveLength(2);
 });
 
 test("an expired cache is refreshed on foreground, not in the background", async () => {
     const { requests } = await renderSubscriber();
     await setAppState("background");
-    await advanceClock(2 * env.FORECAST_MAX_AGE_MS);
+    await advanceTime(2 * env.FORECAST_MAX_AGE_MS);
     expect(requests).toHaveLength(1);
     await setAppState("active");
     expect(requests).toHaveLength(2);
@@ -73,6 +74,6 @@ test("the weather is requested on reconnection", async () => {
 test("nothing is requested after unmounting", async () => {
     const { requests, unmount } = await renderSubscriber();
     unmount();
-    await advanceClock(env.FORECAST_MAX_AGE_MS);
+    await advanceTime(env.FORECAST_MAX_AGE_MS);
     expect(requests).toHaveLength(1);
 });

@@ -4,13 +4,11 @@ import { connectivityChanged } from "@/state/reducers/networkReducer";
 import { selectWeather, sunTimesComputed } from "@/state/reducers/weatherReducer";
 import { MINUTE_MS } from "@/utils/durations";
 
-import {
-    advanceClock,
-    renderPlaceCard,
-    setUpFakeClock
-} from "../support/renderPlaceCard";
+import { advanceTime, installFakeClock } from "../support/fakeClock";
+import { NOW } from "../support/nwsBodies";
+import { renderPlaceCard } from "../support/renderPlaceCard";
 
-setUpFakeClock();
+installFakeClock(NOW);
 
 test("the sun times cached for the local date are shown", async () => {
     const { place, dispatch } = await renderPlaceCard();
@@ -31,7 +29,7 @@ test("the cached sun times change at the Place's midnight, also offline", async 
     expect(getCache().sunFetchedDate).toBe("2026-06-02");
 
     await dispatch(connectivityChanged(false));
-    await advanceClock(MINUTE_MS);
+    await advanceTime(MINUTE_MS);
     expect(getCache()).toMatchObject({
         sunFetchedDate: "2026-06-03",
         sun: { sunrise: expect.stringMatching(/^2026-06-03/) }

@@ -4,7 +4,8 @@ import path from "node:path";
 import { setFlagsFromString } from "node:v8";
 import { Language, Parser } from "web-tree-sitter";
 
-const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
+import { ROOT_DIRECTORY } from "./support/project";
+
 const MODULE_DIRECTORY = path.join(ROOT_DIRECTORY, "modules/video-encoder");
 
 const OPTION_NAMES = ["imageUris", "outputUri", "widthPx", "heightPx", "fps", "bitRate"];

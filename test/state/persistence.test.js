@@ -1,26 +1,14 @@
-import { createStore } from "@/state";
-import { connectStorage } from "@/state/persistence";
 import { DEFAULT_SETTINGS, settingsChanged } from "@/state/reducers/settingsReducer";
 
 import { createMemoryStorage } from "../support/createMemoryStorage";
+import { getQuarantinedTexts, launchStore } from "../support/launchStore";
 
 const KEY = "skyspool.settings";
-
-const launchStore = async (storage) => {
-    const store = createStore({});
-    await connectStorage(store, storage);
-    return store;
-};
 
 const changeSettings = async (store, changes) => {
     store.dispatch(settingsChanged(changes));
     await new Promise(setImmediate);
 };
-
-const getQuarantinedValues = (storage) =>
-    [...storage.items]
-        .filter(([key]) => key.includes("quarantine"))
-        .map(([, value]) => value);
 
 const getNoticeMessage = (store) => store.getState().notices.current?.message;
 
@@ -51,7 +39,7 @@ describe.each([
 
         await launchStore(storage);
 
-        expect(getQuarantinedValues(storage)).toEqual([text]);
+        expect(getQuarantinedTexts(storage)).toEqual([text]);
     });
 
     test("is reported to the user", async () => {

@@ -1,8 +1,7 @@
-import { createStore } from "@/state";
-import { connectStorage } from "@/state/persistence";
 import storedRecords from "@/state/storedRecords";
 
 import { createMemoryStorage } from "../support/createMemoryStorage";
+import { launchStore } from "../support/launchStore";
 import version1 from "./storedFormatVersion1.json";
 
 // The fixture is what released versions wrote. Never edit it: add one for a new version.
@@ -11,9 +10,8 @@ test.each(Object.keys(version1))("version 1 of %s opens whole", async (key) => {
         `skyspool.${name}`,
         JSON.stringify({ version: 1, data })
     ]);
-    const store = createStore({});
 
-    await connectStorage(store, createMemoryStorage(Object.fromEntries(items)));
+    const store = await launchStore(createMemoryStorage(Object.fromEntries(items)));
 
     const record = storedRecords.find((candidate) => candidate.key === key);
     expect(record.selectData(store.getState())).toEqual(version1[key]);

@@ -6,36 +6,15 @@ import { createStore } from "@/state";
 import { connectStorage } from "@/state/persistence";
 import { mapResized } from "@/state/reducers/globeReducer";
 import { selectMountedPixelCount } from "@/state/selectors/imageSelectors";
+import { selectLoadedFrames } from "@/state/selectors/loopSelectors";
 
 import { createFakeFileSystem } from "../../dev/standIns/createFakeFileSystem";
 import { PNG_BYTES, createStubFeed } from "./createStubFeed";
 import { createTestServices } from "./createTestServices";
+import { advanceTime } from "./fakeClock";
 import { renderWithStore } from "./renderWithStore";
 
-export const LAUNCH_TIME = Date.parse("2026-10-07T18:00:10Z");
 const LOADING_DURATION_MS = 15000;
-const STEP_DURATION_MS = 5000;
-
-/** Gives each test fake timers, and hides the warnings of the failures that it causes. */
-export const installFakeClock = () => {
-    beforeEach(() => {
-        jest.useFakeTimers({ now: LAUNCH_TIME });
-        jest.spyOn(console, "warn").mockImplementation(() => {});
-    });
-    afterEach(() => {
-        jest.useRealTimers();
-        jest.restoreAllMocks();
-    });
-};
-
-/** Advances in steps, because React runs effects only at the end of each `act`. */
-export const advanceTime = async (durationMs, maxStepMs = STEP_DURATION_MS) => {
-    await act(() => jest.advanceTimersByTimeAsync(0));
-    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += maxStepMs) {
-        const stepMs = Math.min(maxStepMs, durationMs - elapsedMs);
-        await act(() => jest.advanceTimersByTimeAsync(stepMs));
-    }
-};
 
 /** The parts that outlive the app: the feed, the disk and the key-value storage. */
 export const createDevice = () => {
@@ -89,6 +68,8 @@ export const launchLoops = async ({
         states,
         unmount,
         select: (selector) => selector(store.getState()),
+        getScanTimes: () =>
+            selectLoadedFrames(store.getState()).map((frame) => frame.scanTime),
         getPeakPixelCount: () => Math.max(...states.map(selectMountedPixelCount)),
         setIsEnabled: (isEnabled) => rerender(createTree(isEnabled)),
         /** Dispatches `action`, then waits for the loading that follows. */

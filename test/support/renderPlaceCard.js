@@ -5,17 +5,8 @@ import { cardOpened, placesRestored } from "@/state/reducers/placesReducer";
 
 import { createFakeWeatherService } from "./createFakeWeatherService";
 import { createPlaces } from "./createPlaces";
-import { NOW } from "./nwsBodies";
+import { advanceTime } from "./fakeClock";
 import { renderWithStore } from "./renderWithStore";
-
-/** Runs each test of a file on fake timers, from NOW. */
-export const setUpFakeClock = () => {
-    beforeEach(() => jest.useFakeTimers({ now: NOW }));
-    afterEach(() => jest.useRealTimers());
-};
-
-export const advanceClock = (durationMs) =>
-    act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** Opens the sheet of one Place, which is "Farm" in Kansas unless `fields` say otherwise. */
 export const renderPlaceCard = async ({
@@ -29,7 +20,7 @@ export const renderPlaceCard = async ({
         services: { weatherService },
         actions: [placesRestored([place]), cardOpened(place.id), ...actions]
     });
-    await advanceClock(0);
+    await advanceTime(0);
     const dispatch = (action) => act(async () => void store.dispatch(action));
     return { place, store, weatherService, dispatch };
 };

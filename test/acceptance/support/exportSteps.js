@@ -1,13 +1,11 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 
+import { getLoadedFrames, getLoop } from "./loops";
 import { openApp } from "./openApp";
 
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, "../../../screenshots");
 const LOAD_TIMEOUT_MS = 200000;
-
-export const getLoadedFrames = ({ loops }, key = loops.satelliteKey) =>
-    loops.byKey[key]?.frames.filter((frame) => frame.status === "loaded") ?? [];
 
 /** Opens the Globe, paused, with loopLength loaded frames. Other keys go to openApp. */
 export const openLoadedLoop = async ({
@@ -33,9 +31,12 @@ export const openLoadedLoop = async ({
             ({ globe }) => Math.abs(globe.viewport.lat - camera.lat) < 0.01
         );
     }
-    await app.waitForState((state) => getLoadedFrames(state).length >= loopLength, {
-        timeoutMs: LOAD_TIMEOUT_MS
-    });
+    await app.waitForState(
+        (state) => getLoadedFrames(getLoop(state)).length >= loopLength,
+        {
+            timeoutMs: LOAD_TIMEOUT_MS
+        }
+    );
     return app;
 };
 

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { BackHandler, Platform, Text } from "react-native";
 
 import Sheet from "@/components/Common/Sheet";
 
+import { pressButton } from "../../support/pressButton";
 import { renderWithStore } from "../../support/renderWithStore";
 
 const createSheet = (props) => (
@@ -36,7 +37,7 @@ test("a press on the backdrop calls onClose", () => {
     const onClose = jest.fn();
     renderWithStore(createSheet({ onClose }));
 
-    fireEvent.press(screen.getByRole("button", { name: "Close" }));
+    pressButton("Close");
 
     expect(onClose).toHaveBeenCalledTimes(1);
 });

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import Toast from "@/components/Common/Toast";
 import { noticeShown } from "@/state/reducers/noticesReducer";
 import { settingsChanged } from "@/state/reducers/settingsReducer";
 
+import { pressButton } from "../../support/pressButton";
 import { renderWithStore } from "../../support/renderWithStore";
 
 beforeEach(() => jest.useFakeTimers());
@@ -15,7 +16,7 @@ test("the action button dispatches the notice's action", () => {
         actions: [noticeShown({ message: "Changed", actionLabel: "Undo", action })]
     });
 
-    fireEvent.press(screen.getByRole("button", { name: "Undo" }));
+    pressButton("Undo");
 
     expect(store.getState().settings.tempUnit).toBe("C");
 });

@@ -12,11 +12,10 @@ import ExportSheet from "@/components/Export/ExportSheet";
 import { connectivityChanged } from "@/state/reducers/networkReducer";
 
 import { createExportFixture, stallEncoder } from "../../support/exportFixture";
+import { pressButton } from "../../support/pressButton";
 import { renderWithStore } from "../../support/renderWithStore";
 
 configure({ asyncUtilTimeout: 15000 });
-
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
 
 const openSheet = async ({ frameCount = 12, actions } = {}) => {
     const fixture = createExportFixture({ frameCount });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import Banners from "@/components/Globe/Banners";
 import {
@@ -13,12 +13,9 @@ import { selectRadarBanner } from "@/state/selectors/bannerSelectors";
 import { waitForDelay } from "@/utils/abort";
 import { MINUTE_MS } from "@/utils/durations";
 
-import {
-    advanceTime,
-    createDevice,
-    installFakeClock,
-    launchLoops
-} from "../../support/launchLoops";
+import { advanceTime, installFakeClock } from "../../support/fakeClock";
+import { createDevice, launchLoops } from "../../support/launchLoops";
+import { pressButton } from "../../support/pressButton";
 
 installFakeClock();
 
@@ -33,8 +30,6 @@ const createFailingDevice = (failingLayer) => {
 };
 
 const stopAt = (lat, lon) => cameraStopped({ lat, lon, zoom: 5, bearing: 0 });
-
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
 
 test("a healthy loop has no banner", async () => {
     await launchBanners([radarToggled()]);

@@ -1,10 +1,12 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { useIsFocused } from "expo-router";
 
 import KeepAwake from "@/components/Common/KeepAwake";
 import GlobeScreen from "@/components/Globe/GlobeScreen";
 
-import { createDevice, installFakeClock, launchLoops } from "../../support/launchLoops";
+import { installFakeClock } from "../../support/fakeClock";
+import { createDevice, launchLoops } from "../../support/launchLoops";
+import { pressButton } from "../../support/pressButton";
 
 jest.mock("expo-router", () => ({ useIsFocused: jest.fn() }));
 // The base map never finishes installing, so the screen needs no native map.
@@ -28,7 +30,7 @@ test("the screen stays on while the loop plays", async () => {
 test("the screen may lock once the loop is paused", async () => {
     await launchGlobe();
 
-    fireEvent.press(screen.getByRole("button", { name: "Pause" }));
+    pressButton("Pause");
 
     expect(isScreenKeptAwake()).toBe(false);
 });

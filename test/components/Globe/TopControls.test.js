@@ -3,7 +3,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import TopControls from "@/components/Globe/TopControls";
 import { radarToggled } from "@/state/reducers/loopsReducer";
 
-import { installFakeClock, launchLoops } from "../../support/launchLoops";
+import { installFakeClock } from "../../support/fakeClock";
+import { launchLoops } from "../../support/launchLoops";
 
 installFakeClock();
 

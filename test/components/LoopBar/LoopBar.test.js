@@ -14,7 +14,9 @@ import { colors } from "@/theme";
 import { MINUTE_MS } from "@/utils/durations";
 
 import { waitForAbort } from "../../support/createStubFeed";
-import { createDevice, installFakeClock, launchLoops } from "../../support/launchLoops";
+import { installFakeClock } from "../../support/fakeClock";
+import { createDevice, launchLoops } from "../../support/launchLoops";
+import { pressButton } from "../../support/pressButton";
 
 installFakeClock();
 
@@ -71,7 +73,7 @@ test("Share is enabled with two frames", async () => {
 test("Pause becomes Play when it is pressed", async () => {
     await launchLoopBar();
 
-    fireEvent.press(screen.getByRole("button", { name: "Pause" }));
+    pressButton("Pause");
 
     expect(screen.getByRole("button", { name: "Play" })).toBeOnTheScreen();
 });
@@ -99,7 +101,7 @@ test("a screen reader adjusts the scrubber by one frame", async () => {
 test("the source label chooses the satellite", async () => {
     await launchLoopBar();
 
-    fireEvent.press(screen.getByRole("button", { name: "GOES-East · US" }));
+    pressButton("GOES-East · US");
     fireEvent.press(screen.getByRole("radio", { name: /^West/ }));
 
     expect(screen.getByRole("button", { name: "GOES-West · US" })).toBeOnTheScreen();

@@ -1,7 +1,9 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 
 import ErrorScreen from "@/components/Navigation/ErrorScreen";
+
+import { pressButton } from "../../support/pressButton";
 
 jest.mock("expo-splash-screen", () => ({ hide: jest.fn() }));
 
@@ -17,7 +19,7 @@ test("Try again renders the app again", () => {
     const retry = jest.fn();
     render(<ErrorScreen retry={retry} />);
 
-    fireEvent.press(screen.getByRole("button", { name: "Try again" }));
+    pressButton("Try again");
 
     expect(retry).toHaveBeenCalledTimes(1);
 });

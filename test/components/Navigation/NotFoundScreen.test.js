@@ -1,9 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import NotFoundScreen from "@/components/Navigation/NotFoundScreen";
 import { settingsChanged } from "@/state/reducers/settingsReducer";
 
+import { pressButton } from "../../support/pressButton";
 import { renderWithStore } from "../../support/renderWithStore";
 
 jest.mock("expo-router", () => ({ router: { dismissTo: jest.fn() } }));
@@ -20,7 +21,7 @@ test.each([
 ])("with onboarded %s, the button leads to %s", (onboarded, expectedRoute) => {
     renderWithStore(<NotFoundScreen />, { actions: [settingsChanged({ onboarded })] });
 
-    fireEvent.press(screen.getByRole("button", { name: "Go to the globe" }));
+    pressButton("Go to the globe");
 
     expect(router.dismissTo).toHaveBeenLastCalledWith(expectedRoute);
 });

@@ -5,6 +5,7 @@ import { permissionRead } from "@/state/reducers/locationReducer";
 
 import { createFakeLocationService } from "../../../dev/standIns/createFakeLocationService";
 import { KANSAS } from "../../support/createPlaces";
+import { pressButton } from "../../support/pressButton";
 import { renderWithStore } from "../../support/renderWithStore";
 
 const getButton = () => screen.getByRole("button", { name: "Center on my location" });
@@ -39,7 +40,7 @@ test("after a final denial, a press leads to the system settings", async () => {
         actions: [permissionRead({ permission: "denied", canAskAgain: false })]
     });
 
-    fireEvent.press(screen.getByRole("button", { name: "Open settings" }));
+    pressButton("Open settings");
 
     expect(services.systemSettings.open).toHaveBeenCalledTimes(1);
 });

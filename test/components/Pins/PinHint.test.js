@@ -1,9 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import PinHint from "@/components/Pins/PinHint";
 import { addDevicePlace, requestPin, savePin } from "@/state/thunks/placeThunks";
 
 import { KANSAS } from "../../support/createPlaces";
+import { pressButton } from "../../support/pressButton";
 import { renderWithStore } from "../../support/renderWithStore";
 
 const queryHint = () => screen.queryByText("Long-press the globe to pin a place");
@@ -23,7 +24,7 @@ test("the first pin hides the hint", () => {
 test("the hint can be dismissed", () => {
     renderWithStore(<PinHint />);
 
-    fireEvent.press(screen.getByRole("button", { name: "Dismiss tip" }));
+    pressButton("Dismiss tip");
 
     expect(queryHint()).toBeNull();
 });

@@ -3,14 +3,12 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { settingsChanged } from "@/state/reducers/settingsReducer";
 import { HOUR_MS } from "@/utils/durations";
 
+import { advanceTime, installFakeClock } from "../../support/fakeClock";
 import { NOW } from "../../support/nwsBodies";
-import {
-    advanceClock,
-    renderPlaceCard,
-    setUpFakeClock
-} from "../../support/renderPlaceCard";
+import { pressButton } from "../../support/pressButton";
+import { renderPlaceCard } from "../../support/renderPlaceCard";
 
-setUpFakeClock();
+installFakeClock(NOW);
 
 const CURRENT = {
     tempC: 25.6,
@@ -118,7 +116,7 @@ describe("the forecast", () => {
 
     test("writes descriptions in the chosen units", async () => {
         await renderPlaceCard({ actions: [settingsChanged({ windUnit: "kmh" })] });
-        fireEvent.press(screen.getByRole("button", { name: /^Today/ }));
+        pressButton(/^Today/);
         expect(screen.getAllByText(/8 to 24 km\/h/)).toHaveLength(2);
     });
 
@@ -161,15 +159,13 @@ describe("the sun arc", () => {
 });
 
 describe("actions", () => {
-    const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
-
     test("Rename saves the new name", async () => {
         await renderPlaceCard();
         pressButton("Rename");
-        await advanceClock(SHEET_TRANSITION_MS);
+        await advanceTime(SHEET_TRANSITION_MS);
         fireEvent.changeText(screen.getByLabelText("Name"), "Cabin");
         pressButton("Save");
-        await advanceClock(SHEET_TRANSITION_MS);
+        await advanceTime(SHEET_TRANSITION_MS);
         expect(screen.getByText("Cabin")).toBeOnTheScreen();
     });
 
@@ -178,7 +174,7 @@ describe("actions", () => {
         pressButton("Rename");
         const input = screen.getByLabelText("Name", { includeHiddenElements: true });
         fireEvent.changeText(input, "Cabin");
-        await advanceClock(SHEET_TRANSITION_MS);
+        await advanceTime(SHEET_TRANSITION_MS);
         expect(screen.getByLabelText("Name")).toHaveDisplayValue("Cabin");
     });
 

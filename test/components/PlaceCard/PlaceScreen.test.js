@@ -6,7 +6,9 @@ import { placesRestored } from "@/state/reducers/placesReducer";
 
 import { createFakeWeatherService } from "../../support/createFakeWeatherService";
 import { createPlaces } from "../../support/createPlaces";
-import { advanceClock, setUpFakeClock } from "../../support/renderPlaceCard";
+import { advanceTime, installFakeClock } from "../../support/fakeClock";
+import { NOW } from "../../support/nwsBodies";
+import { pressButton } from "../../support/pressButton";
 import { renderWithStore } from "../../support/renderWithStore";
 
 jest.mock("expo-router", () => ({
@@ -14,7 +16,7 @@ jest.mock("expo-router", () => ({
     useLocalSearchParams: jest.fn()
 }));
 
-setUpFakeClock();
+installFakeClock(NOW);
 beforeEach(() => router.dismissTo.mockClear());
 
 const renderScreen = async (id) => {
@@ -23,7 +25,7 @@ const renderScreen = async (id) => {
         services: { weatherService: createFakeWeatherService() },
         actions: [placesRestored(createPlaces(["Farm"]))]
     });
-    await advanceClock(0);
+    await advanceTime(0);
 };
 
 test.each([
@@ -38,7 +40,7 @@ test.each([
 
 test("a deleted Place stays on the screen while it closes", async () => {
     await renderScreen("place-0");
-    fireEvent.press(screen.getByRole("button", { name: "Delete" }));
+    pressButton("Delete");
     expect(screen.getByText("Farm")).toBeOnTheScreen();
 });
 
@@ -47,7 +49,7 @@ test.each(["unknown", "constructor"])(
     async (id) => {
         await renderScreen(id);
         expect(screen.getByText("Place not found")).toBeOnTheScreen();
-        fireEvent.press(screen.getByRole("button", { name: "See your places" }));
+        pressButton("See your places");
         expect(router.dismissTo).toHaveBeenCalledWith("/places");
     }
 );

@@ -1,17 +1,16 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import env from "@/env";
 import { connectivityChanged } from "@/state/reducers/networkReducer";
 import { DAY_MS, MINUTE_MS } from "@/utils/durations";
 
 import { LYON } from "../../support/createPlaces";
-import {
-    advanceClock,
-    renderPlaceCard,
-    setUpFakeClock
-} from "../../support/renderPlaceCard";
+import { advanceTime, installFakeClock } from "../../support/fakeClock";
+import { NOW } from "../../support/nwsBodies";
+import { pressButton } from "../../support/pressButton";
+import { renderPlaceCard } from "../../support/renderPlaceCard";
 
-setUpFakeClock();
+installFakeClock(NOW);
 
 test("a skeleton and the sun times show while loading", async () => {
     await renderPlaceCard({ weatherOptions: { isPaused: true } });
@@ -43,14 +42,14 @@ test("a cache from another day shows with that day", async () => {
     const { dispatch } = await renderPlaceCard();
     await dispatch(connectivityChanged(false));
     jest.setSystemTime(Date.now() + DAY_MS);
-    await advanceClock(MINUTE_MS);
+    await advanceTime(MINUTE_MS);
     expect(screen.getByText("Last updated Tue 2:30 PM")).toBeOnTheScreen();
 });
 
 test("after a failed refresh, the cache shows with its time", async () => {
     const { weatherService } = await renderPlaceCard();
     weatherService.setFailing(true);
-    await advanceClock(env.FORECAST_MAX_AGE_MS);
+    await advanceTime(env.FORECAST_MAX_AGE_MS);
     expect(screen.getByText("Last updated 2:30 PM")).toBeOnTheScreen();
     expect(screen.getByTestId("forecast-days")).toBeOnTheScreen();
 });
@@ -59,7 +58,7 @@ test("an old cache shows with its time while it is refreshed", async () => {
     const { weatherService } = await renderPlaceCard();
     weatherService.pause();
     jest.setSystemTime(Date.now() + DAY_MS);
-    await advanceClock(MINUTE_MS);
+    await advanceTime(MINUTE_MS);
     expect(screen.getByText("Updating…")).toBeOnTheScreen();
 });
 
@@ -69,7 +68,7 @@ test("Try again loads the weather after a failure with nothing saved", async () 
     });
     expect(screen.getByText("Couldn’t load the forecast")).toBeOnTheScreen();
     weatherService.setFailing(false);
-    fireEvent.press(screen.getByRole("button", { name: "Try again" }));
+    pressButton("Try again");
     expect(await screen.findByTestId("current-conditions")).toBeOnTheScreen();
 });
 

@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import NameSheet from "@/components/Places/NameSheet";
 
+import { pressButton } from "../../support/pressButton";
 import { renderWithStore } from "../../support/renderWithStore";
 
 const onSave = jest.fn();
@@ -18,7 +19,6 @@ const createSheet = (props) => (
     />
 );
 const typeName = (text) => fireEvent.changeText(screen.getByLabelText("Name"), text);
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
 
 beforeEach(() => {
     jest.clearAllMocks();

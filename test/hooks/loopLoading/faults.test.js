@@ -6,19 +6,12 @@ import { selectShownRadarFrames } from "@/state/selectors/radarSelectors";
 import { MINUTE_MS } from "@/utils/durations";
 
 import { JPEG_BYTES, createResponse, waitForAbort } from "../../support/createStubFeed";
-import {
-    advanceTime,
-    createDevice,
-    installFakeClock,
-    launchLoops
-} from "../../support/launchLoops";
+import { advanceTime, installFakeClock } from "../../support/fakeClock";
+import { createDevice, launchLoops } from "../../support/launchLoops";
 
 installFakeClock();
 
 const NEWEST_SCAN_TIME = "2026-10-07T18:00:00.000Z";
-
-const getScanTimes = (app) =>
-    app.select(selectLoadedFrames).map((frame) => frame.scanTime);
 
 const disconnectFeed = (feed) => {
     feed.overrideListing = () => Promise.reject(new Error("Network error"));
@@ -41,23 +34,23 @@ test.each([
     "the held frames stay while each new download is %s",
     async (name, overrideDownload) => {
         const app = await launchLoops();
-        const initialTimes = getScanTimes(app);
+        const initialTimes = app.getScanTimes();
         app.feed.overrideDownload = overrideDownload;
 
         await advanceTime(15 * MINUTE_MS);
 
-        expect(getScanTimes(app)).toEqual(initialTimes);
+        expect(app.getScanTimes()).toEqual(initialTimes);
     }
 );
 
 test("the held frames stay while the disk is full", async () => {
     const app = await launchLoops();
-    const initialTimes = getScanTimes(app);
+    const initialTimes = app.getScanTimes();
     app.fileSystem.setIsDiskFull(true);
 
     await advanceTime(15 * MINUTE_MS);
 
-    expect(getScanTimes(app)).toEqual(initialTimes);
+    expect(app.getScanTimes()).toEqual(initialTimes);
 });
 
 test("a failed frame is loaded at the next poll", async () => {
@@ -65,12 +58,12 @@ test("a failed frame is loaded at the next poll", async () => {
     device.feed.overrideDownload = (url) =>
         url.includes(NEWEST_SCAN_TIME) ? createResponse(JPEG_BYTES, 500) : undefined;
     const app = await launchLoops({ device });
-    expect(getScanTimes(app)).not.toContain(NEWEST_SCAN_TIME);
+    expect(app.getScanTimes()).not.toContain(NEWEST_SCAN_TIME);
 
     device.feed.overrideDownload = () => undefined;
     await advanceTime(5 * MINUTE_MS);
 
-    expect(getScanTimes(app)).toContain(NEWEST_SCAN_TIME);
+    expect(app.getScanTimes()).toContain(NEWEST_SCAN_TIME);
 });
 
 test("a frame keeps its image when the more detailed one fails", async () => {
@@ -100,7 +93,7 @@ test("a mesoscale frame with an unknown position is not drawn", async () => {
         status: "failed",
         localPath: null
     });
-    expect(getScanTimes(app)).toHaveLength(11);
+    expect(app.getScanTimes()).toHaveLength(11);
 });
 
 test("the previous layer's image is hidden when the new layer is unavailable", async () => {
@@ -120,7 +113,7 @@ test("a radar failure does not stop the satellite loop", async () => {
 
     await advanceTime(10 * MINUTE_MS);
 
-    expect(getScanTimes(app).at(-1)).toBe("2026-10-07T18:10:00.000Z");
+    expect(app.getScanTimes().at(-1)).toBe("2026-10-07T18:10:00.000Z");
 });
 
 describe("after a relaunch offline", () => {
@@ -129,7 +122,7 @@ describe("after a relaunch offline", () => {
 
         const relaunchedApp = await relaunchOffline(app);
 
-        expect(getScanTimes(relaunchedApp)).toEqual(getScanTimes(app));
+        expect(relaunchedApp.getScanTimes()).toEqual(app.getScanTimes());
     });
 
     test("a closer view uses the size that was saved", async () => {
@@ -139,7 +132,7 @@ describe("after a relaunch offline", () => {
             cameraStopped({ lat: 38, lon: -98, zoom: 6, bearing: 0 })
         ]);
 
-        expect(getScanTimes(relaunchedApp)).toHaveLength(12);
+        expect(relaunchedApp.getScanTimes()).toHaveLength(12);
     });
 
     test("the saved background frame loads", async () => {

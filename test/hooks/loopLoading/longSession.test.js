@@ -5,7 +5,8 @@ import { selectMountedImages } from "@/state/selectors/imageSelectors";
 import { selectLoadedFrames } from "@/state/selectors/loopSelectors";
 import { HOUR_MS, MINUTE_MS } from "@/utils/durations";
 
-import { advanceTime, installFakeClock, launchLoops } from "../../support/launchLoops";
+import { advanceTime, installFakeClock } from "../../support/fakeClock";
+import { launchLoops } from "../../support/launchLoops";
 
 // The stub feed's files have 8 to 20 bytes, so this holds about three loops.
 const MAX_CACHE_BYTES = 1500;

@@ -5,12 +5,8 @@ import { settingsChanged } from "@/state/reducers/settingsReducer";
 import { selectLoadedFrames, selectLoop } from "@/state/selectors/loopSelectors";
 import { MINUTE_MS } from "@/utils/durations";
 
-import {
-    advanceTime,
-    createDevice,
-    installFakeClock,
-    launchLoops
-} from "../../support/launchLoops";
+import { advanceTime, installFakeClock } from "../../support/fakeClock";
+import { createDevice, launchLoops } from "../../support/launchLoops";
 
 installFakeClock();
 
@@ -20,9 +16,6 @@ const countListings = (app, layer) =>
 const failListings = (app) => {
     app.feed.overrideListing = () => Promise.reject(new Error("Timeout"));
 };
-
-const getScanTimes = (app) =>
-    app.select(selectLoadedFrames).map((frame) => frame.scanTime);
 
 test.each([
     ["meso1", 60],
@@ -76,11 +69,11 @@ test("an overdue poll runs as soon as the globe is visible again", async () => {
 
 test("a newer scan replaces the oldest frame", async () => {
     const app = await launchLoops();
-    const initialTimes = getScanTimes(app);
+    const initialTimes = app.getScanTimes();
 
     await advanceTime(5 * MINUTE_MS);
 
-    expect(getScanTimes(app)).toEqual([
+    expect(app.getScanTimes()).toEqual([
         ...initialTimes.slice(1),
         "2026-10-07T18:05:00.000Z"
     ]);
@@ -91,7 +84,7 @@ test("a longer loop length adds older frames", async () => {
 
     await app.dispatch(settingsChanged({ loopLength: 20 }));
 
-    expect(getScanTimes(app)).toHaveLength(20);
+    expect(app.getScanTimes()).toHaveLength(20);
 });
 
 test("the status becomes error at the third failed poll in a row", async () => {
@@ -118,12 +111,12 @@ test("the next success moves the status from error to ready", async () => {
 
 test("an empty listing keeps the held frames", async () => {
     const app = await launchLoops();
-    const initialTimes = getScanTimes(app);
+    const initialTimes = app.getScanTimes();
     app.feed.overrideListing = () => [];
 
     await advanceTime(15 * MINUTE_MS);
 
-    expect(getScanTimes(app)).toEqual(initialTimes);
+    expect(app.getScanTimes()).toEqual(initialTimes);
 });
 
 test.each([

@@ -9,7 +9,8 @@ import {
 } from "@/state/selectors/radarSelectors";
 import { MINUTE_MS } from "@/utils/durations";
 
-import { advanceTime, installFakeClock, launchLoops } from "../../support/launchLoops";
+import { advanceTime, installFakeClock } from "../../support/fakeClock";
+import { launchLoops } from "../../support/launchLoops";
 
 installFakeClock();
 

@@ -13,12 +13,8 @@ import { MINUTE_MS } from "@/utils/durations";
 import { getFootprintBounds } from "@/utils/geometry/footprint";
 import { getMesoscaleExtent } from "@/utils/layers";
 
-import {
-    advanceTime,
-    createDevice,
-    installFakeClock,
-    launchLoops
-} from "../../support/launchLoops";
+import { advanceTime, installFakeClock } from "../../support/fakeClock";
+import { createDevice, launchLoops } from "../../support/launchLoops";
 
 installFakeClock();
 

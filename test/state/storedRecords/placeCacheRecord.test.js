@@ -1,14 +1,13 @@
 import { setImmediate as waitForWrites } from "node:timers/promises";
 
 import env from "@/env";
-import { createStore } from "@/state";
-import { connectStorage } from "@/state/persistence";
 import { selectWeather } from "@/state/reducers/weatherReducer";
 import { deletePlace } from "@/state/thunks/placeThunks";
 import { refreshWeather } from "@/state/thunks/weatherThunks";
 
 import { createMemoryStorage } from "../../support/createMemoryStorage";
 import { createPlaces } from "../../support/createPlaces";
+import { launchStore } from "../../support/launchStore";
 import { LOCATION, PATHS, createForecastBody } from "../../support/nwsBodies";
 import { setUpWeatherApi } from "../../support/setUpWeatherApi";
 
@@ -19,21 +18,14 @@ const [FARM, CABIN] = createPlaces([LOCATION, LOCATION]);
 const api = setUpWeatherApi();
 let storage;
 
-const launchStore = async () => {
-    await waitForWrites();
-    const store = createStore({
-        storage,
-        weatherService: { fetchWeather: api.fetchWeather }
-    });
-    await connectStorage(store, storage);
-    return store;
-};
+const launchWeatherStore = () =>
+    launchStore(storage, { weatherService: { fetchWeather: api.fetchWeather } });
 
 const launchWithWeather = async (places) => {
     storage = createMemoryStorage({
         "skyspool.places": JSON.stringify({ version: 1, data: places })
     });
-    const store = await launchStore();
+    const store = await launchWeatherStore();
     for (const { id } of places) await store.dispatch(refreshWeather({ placeId: id }));
     await waitForWrites();
     return store;
@@ -41,7 +33,7 @@ const launchWithWeather = async (places) => {
 
 test("a relaunch restores every field", async () => {
     const store = await launchWithWeather([FARM]);
-    const relaunchedStore = await launchStore();
+    const relaunchedStore = await launchWeatherStore();
     expect(selectWeather(relaunchedStore.getState(), FARM.id)).toEqual(
         store.getState().weather.caches[FARM.id]
     );
@@ -61,7 +53,7 @@ test("an invalid cache does not discard the others", async () => {
     const record = JSON.parse(storage.items.get(STORAGE_KEY));
     record.data[FARM.id].periods[0].startTime = 7;
     storage.items.set(STORAGE_KEY, JSON.stringify(record));
-    expect(Object.keys((await launchStore()).getState().weather.caches)).toEqual([
+    expect(Object.keys((await launchWeatherStore()).getState().weather.caches)).toEqual([
         CABIN.id
     ]);
 });

@@ -1,8 +1,6 @@
 import fc from "fast-check";
 import { setImmediate as waitForWrites } from "node:timers/promises";
 
-import { createStore } from "@/state";
-import { connectStorage } from "@/state/persistence";
 import {
     pinHintDismissed,
     placeRenamed,
@@ -14,6 +12,7 @@ import { normalizePlaceName } from "@/utils/placeName";
 
 import { createMemoryStorage } from "../../support/createMemoryStorage";
 import { KANSAS, createNumberedPlaces, createPlaces } from "../../support/createPlaces";
+import { getQuarantinedTexts, launchStore } from "../../support/launchStore";
 
 const STORAGE_KEY = "skyspool.places";
 
@@ -21,17 +20,6 @@ const serializePlaces = (data) => JSON.stringify({ version: 1, data });
 const createStorage = (data) =>
     createMemoryStorage({ [STORAGE_KEY]: serializePlaces(data) });
 const getNames = (store) => selectPlaces(store.getState()).map(({ name }) => name);
-const getQuarantinedTexts = (storage) =>
-    [...storage.items]
-        .filter(([key]) => key.includes("quarantine"))
-        .map(([, text]) => text);
-
-const launchStore = async (storage) => {
-    await waitForWrites();
-    const store = createStore({ storage });
-    await connectStorage(store, storage);
-    return store;
-};
 
 test("Places are restored by their order field", async () => {
     const store = await launchStore(

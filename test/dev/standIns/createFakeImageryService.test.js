@@ -1,10 +1,10 @@
+import env from "@/env";
 import { MINUTE_MS } from "@/utils/durations";
+import { getScanAngles } from "@/utils/geometry/fixedGrid";
+import { getMesoscaleExtent } from "@/utils/layers";
 
-import { parseRadarImageUrl } from "../../dev/samples/sampleFrames";
-import { createFakeImageryService } from "../../dev/standIns/createFakeImageryService";
-import env from "../../env";
-import { getScanAngles } from "../../src/utils/geometry/fixedGrid";
-import { getMesoscaleExtent } from "../../src/utils/layers";
+import { parseRadarImageUrl } from "../../../dev/samples/sampleFrames";
+import { createFakeImageryService } from "../../../dev/standIns/createFakeImageryService";
 
 const CONUS = { layer: "conus", satellite: "east", frameCount: 3 };
 const MESOSCALE = { layer: "meso1", satellite: "east", frameCount: 3 };

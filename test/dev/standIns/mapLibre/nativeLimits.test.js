@@ -5,7 +5,7 @@ import {
     assertSnapshotOptions,
     assertStyle,
     clampSnapshotCamera
-} from "../../dev/standIns/mapLibre/nativeLimits";
+} from "../../../../dev/standIns/mapLibre/nativeLimits";
 
 const EMPTY_STYLE = { sources: {}, layers: [] };
 

@@ -1,5 +1,5 @@
-import { createFakeFileSystem } from "../../dev/standIns/createFakeFileSystem";
-import { describeFileSystemContract } from "../support/describeFileSystemContract";
+import { createFakeFileSystem } from "../../../dev/standIns/createFakeFileSystem";
+import { describeFileSystemContract } from "../../support/describeFileSystemContract";
 
 const BYTES = Uint8Array.of(1, 2, 3);
 const FILE_URI = "file:///cache/frame";

@@ -1,4 +1,4 @@
-import { createFakeNetworkMonitor } from "../../dev/standIns/createFakeNetworkMonitor";
+import { createFakeNetworkMonitor } from "../../../dev/standIns/createFakeNetworkMonitor";
 
 test("reports the current value, then each change until unsubscribed", () => {
     const monitor = createFakeNetworkMonitor({ isOnline: false });
