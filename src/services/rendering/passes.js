@@ -1,7 +1,8 @@
 import {
     clampLocation,
     getBoundsCenter,
-    getPerimeter
+    getPerimeter,
+    unwrapLongitude
 } from "../../utils/geometry/bounds.js";
 import { getCamera, getViewBounds } from "../../utils/geometry/camera.js";
 import { getFootprintRing, getViewingGeometry } from "../../utils/geometry/footprint.js";
@@ -52,7 +53,11 @@ const getGlobeUniforms = ({ view, width, height }, centralLon) => {
 
 /** Draws a scan into a Web Mercator image of `bounds`. */
 export const createMercatorScanPass = (scan, { bounds, width, height }) => {
-    const satelliteLon = SATELLITES[scan.satellite].lon;
+    // The shader's sine needs a longitude within 180° of the satellite's.
+    const satelliteLon = unwrapLongitude(
+        SATELLITES[scan.satellite].lon,
+        getBoundsCenter(bounds).lon
+    );
     const size = getMercatorSize(bounds);
 
     // The scan is minified most where it is nearest to the satellite.

@@ -81,12 +81,21 @@ const MERCATOR_OUTPUT = `
 uniform float2 mercatorOrigin;
 uniform float2 mercatorPerPixel;
 
+// The built-in sin and cos can be off by 2 pixels at zoom 7.
+float2 getCosineAndSine(float angle) {
+    float square = angle * angle / 4;
+    float halfSine = angle / 2
+        * (1 - square / 6 * (1 - square / 20 * (1 - square / 42 * (1 - square / 72))));
+    float halfSineSquared = halfSine * halfSine;
+    return float2(1 - 2 * halfSineSquared, 2 * halfSine * sqrt(abs(1 - halfSineSquared)));
+}
+
 half4 main(float2 pixel) {
     float2 mercator = mercatorOrigin + pixel * mercatorPerPixel;
     float growth = exp(mercator.y);
     float cosLat = 2 * growth / (growth * growth + 1);
     float sinLat = growth * cosLat - 1;
-    return sampleImage(float3(cosLat * cos(mercator.x), cosLat * sin(mercator.x), sinLat));
+    return sampleImage(float3(cosLat * getCosineAndSine(mercator.x), sinLat));
 }`;
 
 // The inverse of projectLocation in camera.js, on a sphere of radius 1.
