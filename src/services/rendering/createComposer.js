@@ -1,3 +1,5 @@
+import pLimit from "p-limit";
+
 import {
     BACKGROUND_FRAME_OPACITY,
     colors,
@@ -14,7 +16,12 @@ import {
     createWorldMapPass
 } from "./passes.js";
 import { isScanOpaque } from "./scanMask.js";
-import { createScene, disposeScene, encodeScene } from "./worklets/composition.js";
+import {
+    createTypeface,
+    disposeObjects,
+    encodeScene,
+    flattenPasses
+} from "./worklets/composition.js";
 
 const JPEG_QUALITY = 92;
 
@@ -51,38 +58,57 @@ export const createComposer = async (
     const createBaseMapPass = isFlat ? createWorldMapPass : createSnapshotPass;
     const viewBounds = getViewBounds(view);
     const style = getCaptionStyle(output);
-    const scene = await runWorklet(createScene, {
-        width: widthPx,
-        height: heightPx,
-        spaceColor: colors.space,
-        underlayPasses: [
+    const size = { width: widthPx, height: heightPx };
+    const underlayRequest = {
+        ...size,
+        color: colors.space,
+        passes: [
             createBaseMapPass(belowBytes, output),
             background &&
                 createGlobeScanPass(background, output, BACKGROUND_FRAME_OPACITY)
-        ].filter(Boolean),
-        overlayPasses: [createBaseMapPass(aboveBytes, output)],
-        fontBytes: toWholeBuffer(fontBytes)
-    });
+        ].filter(Boolean)
+    };
+    const overlayRequest = { ...size, passes: [createBaseMapPass(aboveBytes, output)] };
 
+    const scene = {};
+    const disposeScene = () => runWorklet(disposeObjects, Object.values(scene));
+    try {
+        scene.typeface = await runWorklet(createTypeface, toWholeBuffer(fontBytes));
+        scene.overlay = await runWorklet(flattenPasses, overlayRequest);
+    } catch (error) {
+        await disposeScene();
+        throw error;
+    }
+
+    const encodeFrame = async ({ radar, caption, ...scan }) => {
+        // A loop that fills the view needs no underlay, which is most of a job's setup.
+        const isUnderlayVisible = !isScanOpaque({ ...scan, bounds: viewBounds });
+        if (isUnderlayVisible) {
+            scene.underlay ??= await runWorklet(flattenPasses, underlayRequest);
+        }
+        return runWorklet(encodeScene, {
+            underlay: isUnderlayVisible ? scene.underlay : null,
+            passes: [
+                createGlobeScanPass(scan, output),
+                radar && createRadarPass(radar, output)
+            ].filter(Boolean),
+            overlay: scene.overlay,
+            caption: caption ? { ...caption, style, typeface: scene.typeface } : null,
+            quality: JPEG_QUALITY
+        });
+    };
+
+    const limit = pLimit(1);
     let disposal = null;
     return {
-        composeFrame: async ({ radar, caption, ...scan }) => {
+        composeFrame: async (frame) => {
             if (disposal) throw new Error("composeFrame was called after dispose");
-            return runWorklet(encodeScene, {
-                scene,
-                isUnderlayVisible: !isScanOpaque({ ...scan, bounds: viewBounds }),
-                passes: [
-                    createGlobeScanPass(scan, output),
-                    radar && createRadarPass(radar, output)
-                ].filter(Boolean),
-                caption: caption ? { ...caption, style } : null,
-                quality: JPEG_QUALITY
-            });
+            return limit(encodeFrame, frame);
         },
 
         /** Frees the scene after any frame in progress. Further calls do nothing. */
         dispose: () => {
-            disposal ??= runWorklet(disposeScene, scene);
+            disposal ??= limit(disposeScene);
             return disposal;
         }
     };

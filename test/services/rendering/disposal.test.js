@@ -46,7 +46,8 @@ const createFrame = async () => ({
     caption: { title: "Title", subtitle: "Subtitle" }
 });
 
-const createOptions = () => createComposerOptions({ camera: { width: 32, height: 32 } });
+const createOptions = (zoom = -2) =>
+    createComposerOptions({ camera: { width: 32, height: 32, zoom } });
 
 test("reprojectFrame disposes every Skia object", async () => {
     const { renderer, liveObjects } = createTrackedRenderer();
@@ -74,6 +75,16 @@ test("a composer holds two images and a typeface after any number of frames", as
 
     const typeNames = [...liveObjects].map((object) => object.__typename__);
     expect(typeNames.sort()).toEqual(["Image", "Image", "Typeface"]);
+});
+
+test("a composer draws no underlay for a scan that fills the view", async () => {
+    const { renderer, liveObjects } = createTrackedRenderer();
+    const composer = await renderer.createComposer(await createOptions(6));
+
+    await composer.composeFrame(await createFrame());
+
+    const typeNames = [...liveObjects].map((object) => object.__typename__);
+    expect(typeNames.sort()).toEqual(["Image", "Typeface"]);
 });
 
 test("dispose frees the composer's objects after the frame in progress", async () => {

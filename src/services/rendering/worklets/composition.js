@@ -1,62 +1,45 @@
 import { drawCaption } from "./caption.js";
 import { drawPass, renderImage, runWithDisposal } from "./drawing.js";
 
-export const disposeScene = (graphics, scene) => {
+export const disposeObjects = (graphics, objects) => {
     "worklet";
-    Object.values(scene).forEach((object) => object.dispose());
+    objects.forEach((object) => object.dispose());
 };
 
-/**
- * Returns what every frame of a video shares: the images that lie under and over the loop,
- * and the typeface. They outlive this call, so they are in memory and not textures.
- */
-export const createScene = (graphics, request) => {
+export const createTypeface = ({ Skia }, fontBytes) => {
     "worklet";
-    const { Skia } = graphics;
-    const flattenPasses = (passes, color) =>
-        renderImage(graphics, {
-            width: request.width,
-            height: request.height,
-            color,
-            draw: (canvas) => passes.forEach((pass) => drawPass(graphics, canvas, pass)),
-            convert: (image) => image.makeNonTextureImage()
-        });
-    const createTypeface = (track) => {
-        const data = track(Skia.Data.fromBytes(request.fontBytes));
+    return runWithDisposal((track) => {
+        const data = track(Skia.Data.fromBytes(fontBytes));
         const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(data);
         if (typeface) return typeface;
-        throw new Error(`Cannot decode a font of ${request.fontBytes.length} bytes`);
-    };
-
-    const scene = {};
-    try {
-        scene.typeface = runWithDisposal(createTypeface);
-        scene.underlay = flattenPasses(request.underlayPasses, request.spaceColor);
-        scene.overlay = flattenPasses(request.overlayPasses);
-        return scene;
-    } catch (error) {
-        disposeScene(graphics, scene);
-        throw error;
-    }
+        throw new Error(`Cannot decode a font of ${fontBytes.length} bytes`);
+    });
 };
 
-/** Draws the passes between the scene's two images and returns a JPEG file. */
+/** Draws the passes into an image that outlives this call, so in memory and not a texture. */
+export const flattenPasses = (graphics, { passes, width, height, color }) => {
+    "worklet";
+    return renderImage(graphics, {
+        width,
+        height,
+        color,
+        draw: (canvas) => passes.forEach((pass) => drawPass(graphics, canvas, pass)),
+        convert: (image) => image.makeNonTextureImage()
+    });
+};
+
+/** Draws the passes between `underlay`, which may be null, and `overlay`. Returns a JPEG file. */
 export const encodeScene = (graphics, request) => {
     "worklet";
-    const { scene, isUnderlayVisible, passes, caption, quality } = request;
-    const size = { width: scene.underlay.width(), height: scene.underlay.height() };
+    const { underlay, passes, overlay, caption, quality } = request;
+    const size = { width: overlay.width(), height: overlay.height() };
     return renderImage(graphics, {
         ...size,
         draw: (canvas) => {
-            if (isUnderlayVisible) canvas.drawImage(scene.underlay, 0, 0);
+            if (underlay) canvas.drawImage(underlay, 0, 0);
             passes.forEach((pass) => drawPass(graphics, canvas, pass));
-            canvas.drawImage(scene.overlay, 0, 0);
-            if (caption) {
-                drawCaption(graphics, canvas, size, {
-                    ...caption,
-                    typeface: scene.typeface
-                });
-            }
+            canvas.drawImage(overlay, 0, 0);
+            if (caption) drawCaption(graphics, canvas, size, caption);
         },
         convert: (image) => image.encodeToBytes(graphics.ImageFormat.JPEG, quality)
     });
