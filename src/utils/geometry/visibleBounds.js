@@ -1,3 +1,5 @@
+import { lruMemoize } from "@reduxjs/toolkit";
+
 import {
     clampLocation,
     getBoundsCenter,
@@ -8,6 +10,9 @@ import { getViewRing, isLocationInView } from "./camera.js";
 
 const MIN_SPAN_DEGREES = 0.001;
 
+// When the camera stops, every frame of a loop asks for the same few results.
+const CACHED_RESULT_COUNT = 4;
+
 const touchesBounds = (start, end, { n, s, e, w }) =>
     Math.min(start.lat, end.lat) <= n &&
     Math.max(start.lat, end.lat) >= s &&
@@ -16,11 +21,7 @@ const touchesBounds = (start, end, { n, s, e, w }) =>
     // A longer segment is a jump across the meridian opposite the bounds.
     Math.abs(start.lon - end.lon) < 180;
 
-/**
- * Returns the part of `bounds` that is in view, or null. `bounds` must exclude the poles.
- * `marginRatio` and `horizonRatio` are those of getViewRing.
- */
-export const getVisibleBounds = ({ bounds, view, marginRatio, horizonRatio }) => {
+const computeVisibleBounds = (bounds, view, marginRatio, horizonRatio) => {
     const { n, s, e, w } = bounds;
     const centerLon = getBoundsCenter(bounds).lon;
     const ring = getViewRing(view, { marginRatio, horizonRatio }).map(({ lat, lon }) => ({
@@ -48,3 +49,14 @@ export const getVisibleBounds = ({ bounds, view, marginRatio, horizonRatio }) =>
     const span = Math.min(visible.n - visible.s, visible.e - visible.w);
     return span < MIN_SPAN_DEGREES ? null : visible;
 };
+
+const findVisibleBounds = lruMemoize(computeVisibleBounds, {
+    maxSize: CACHED_RESULT_COUNT
+});
+
+/**
+ * Returns the part of `bounds` that is in view, or null. `bounds` must exclude the poles.
+ * `marginRatio` and `horizonRatio` are those of getViewRing.
+ */
+export const getVisibleBounds = ({ bounds, view, marginRatio, horizonRatio }) =>
+    findVisibleBounds(bounds, view, marginRatio, horizonRatio);
