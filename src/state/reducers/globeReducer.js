@@ -4,7 +4,7 @@ import { wrapLongitude } from "@/utils/geometry/longitude";
 import { LAYERS, getFullDiskLayer, isMesoscaleLayer } from "@/utils/layers";
 import { getSatelliteForLongitude } from "@/utils/satelliteChoice";
 
-import { settingsRestored } from "./settingsReducer";
+import { settingsChanged, settingsRestored } from "./settingsReducer";
 
 export const DEFAULT_VIEWPORT = { lat: 37, lon: -96, zoom: 2.2, bearing: 0, pitch: 0 };
 
@@ -12,6 +12,13 @@ const chooseSatellite = (state) =>
     LAYERS[state.layer].satellite ??
     state.satelliteOverride ??
     getSatelliteForLongitude(state.viewport.lon);
+
+const switchLayer = (state, { layer, satellite }) => {
+    state.layer = layer;
+    state.satelliteOverride = LAYERS[layer].satellite ?? state.satelliteOverride;
+    state.satellite = satellite ?? chooseSatellite(state);
+    state.isLayerFlightPending = true;
+};
 
 const slice = createSlice({
     name: "globe",
@@ -30,11 +37,8 @@ const slice = createSlice({
         hasBaseMapFailed: false
     },
     reducers: {
-        layerSelected(state, { payload: { layer, satellite } }) {
-            state.layer = layer;
-            state.satelliteOverride = LAYERS[layer].satellite ?? state.satelliteOverride;
-            state.satellite = satellite ?? chooseSatellite(state);
-            state.isLayerFlightPending = true;
+        layerSelected(state, { payload }) {
+            switchLayer(state, payload);
         },
         /** The payload is "east", "west", or null to follow the camera. */
         satelliteOverridden(state, { payload: satelliteOverride }) {
@@ -80,6 +84,9 @@ const slice = createSlice({
         }
     },
     extraReducers: (builder) => {
+        builder.addCase(settingsChanged, (state, { payload: { defaultLayer } }) => {
+            if (defaultLayer) switchLayer(state, { layer: defaultLayer });
+        });
         builder.addCase(settingsRestored, (state, { payload: { defaultLayer } }) => {
             state.layer = defaultLayer;
             state.satellite = chooseSatellite(state);

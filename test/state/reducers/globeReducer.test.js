@@ -3,7 +3,11 @@ import reducer, {
     layerSelected,
     satelliteOverridden
 } from "@/state/reducers/globeReducer";
-import { DEFAULT_SETTINGS, settingsRestored } from "@/state/reducers/settingsReducer";
+import {
+    DEFAULT_SETTINGS,
+    settingsChanged,
+    settingsRestored
+} from "@/state/reducers/settingsReducer";
 
 const applyActions = (...actions) => actions.reduce(reducer, undefined);
 
@@ -63,6 +67,19 @@ test("the stored default layer is the first layer", () => {
     );
 
     expect(state).toMatchObject({ layer: "west_full", satellite: "west" });
+});
+
+test("a new default layer is shown at once", () => {
+    expect(applyActions(settingsChanged({ defaultLayer: "meso2" })).layer).toBe("meso2");
+});
+
+test("another setting leaves the layer unchanged", () => {
+    const state = applyActions(
+        layerSelected({ layer: "meso1" }),
+        settingsChanged({ loopLength: 6 })
+    );
+
+    expect(state.layer).toBe("meso1");
 });
 
 test("the viewport's longitude is wrapped", () => {
