@@ -1,10 +1,10 @@
-import { act, waitFor } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { waitFor } from "@testing-library/react-native";
 
 import useLocationSync from "@/hooks/useLocationSync";
 
 import { createFakeLocationService } from "../../dev/standIns/createFakeLocationService";
 import { renderWithStore } from "../support/renderWithStore";
+import { setAppState } from "../support/setAppState";
 
 const LocationSync = () => {
     useLocationSync();
@@ -19,14 +19,6 @@ const renderSync = (permission) => {
     return { locationService, getPermission: () => store.getState().location.permission };
 };
 
-const changeAppState = (appState) =>
-    act(async () => {
-        AppState.currentState = appState;
-        AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-            listener(appState)
-        );
-    });
-
 test("the permission is read at launch", async () => {
     const { getPermission } = renderSync("denied");
 
@@ -35,10 +27,10 @@ test("the permission is read at launch", async () => {
 
 test("the permission is read again on return from the system settings", async () => {
     const { locationService, getPermission } = renderSync("denied");
-    await changeAppState("background");
+    await setAppState("background");
     locationService.setPermission("granted");
 
-    await changeAppState("active");
+    await setAppState("active");
 
     expect(getPermission()).toBe("granted");
 });

@@ -11,6 +11,7 @@ import { createPlaces } from "../support/createPlaces";
 import { advanceTime, installFakeClock } from "../support/fakeClock";
 import { NOW } from "../support/nwsBodies";
 import { renderWithStore } from "../support/renderWithStore";
+import { setAppState } from "../support/setAppState";
 
 const [PLACE] = createPlaces(["Farm"]);
 
@@ -34,14 +35,6 @@ const renderSubscriber = async ({ isEnabled = true, actions = [] } = {}) => {
     await advanceTime(0);
     return { ...result, requests: weatherService.requests };
 };
-
-const setAppState = (appState) =>
-    act(async () => {
-        AppState.currentState = appState;
-        AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-            listener(appState)
-        );
-    });
 
 test("nothing is requested without isEnabled", async () => {
     const { requests } = await renderSubscriber({ isEnabled: false });

@@ -14,6 +14,7 @@ import { connectivityChanged } from "@/state/reducers/networkReducer";
 import { createExportFixture, stallEncoder } from "../../support/exportFixture";
 import { pressButton } from "../../support/pressButton";
 import { renderWithStore } from "../../support/renderWithStore";
+import { setAppState } from "../../support/setAppState";
 
 configure({ asyncUtilTimeout: 15000 });
 
@@ -142,10 +143,7 @@ describe("while rendering", () => {
     test("a move to the background shows why the job stopped", async () => {
         await openRenderingSheet();
 
-        AppState.currentState = "background";
-        await act(async () =>
-            AppState.addEventListener.mock.calls.forEach(([, listener]) => listener())
-        );
+        await setAppState("background");
 
         expect(
             screen.getByText("The video stopped when you left Skyspool")

@@ -3,10 +3,12 @@ import { useIsFocused } from "expo-router";
 
 import KeepAwake from "@/components/Common/KeepAwake";
 import GlobeScreen from "@/components/Globe/GlobeScreen";
+import { MINUTE_MS } from "@/utils/durations";
 
-import { installFakeClock } from "../../support/fakeClock";
+import { advanceTime, installFakeClock } from "../../support/fakeClock";
 import { createDevice, launchLoops } from "../../support/launchLoops";
 import { pressButton } from "../../support/pressButton";
+import { setAppState } from "../../support/setAppState";
 
 jest.mock("expo-router", () => ({ useIsFocused: jest.fn() }));
 // The base map never finishes installing, so the screen needs no native map.
@@ -50,4 +52,30 @@ test("the screen may lock on another tab", async () => {
     await launchGlobe();
 
     expect(isScreenKeptAwake()).toBe(false);
+});
+
+describe("polling", () => {
+    const countPollsInTenMinutes = async (appState) => {
+        const app = await launchGlobe();
+        // This stops the harness's own loader, and leaves the screen's.
+        app.setIsEnabled(false);
+        await setAppState(appState);
+        const initialCount = app.feed.listings.length;
+
+        await advanceTime(10 * MINUTE_MS);
+
+        return app.feed.listings
+            .slice(initialCount)
+            .filter(({ layer }) => layer === "conus").length;
+    };
+
+    afterEach(() => setAppState("active"));
+
+    test("continues in the foreground", async () => {
+        expect(await countPollsInTenMinutes("active")).toBe(2);
+    });
+
+    test("stops in the background", async () => {
+        expect(await countPollsInTenMinutes("background")).toBe(0);
+    });
 });

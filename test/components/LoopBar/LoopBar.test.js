@@ -14,7 +14,7 @@ import { colors } from "@/theme";
 import { MINUTE_MS } from "@/utils/durations";
 
 import { waitForAbort } from "../../support/createStubFeed";
-import { installFakeClock } from "../../support/fakeClock";
+import { advanceTime, installFakeClock } from "../../support/fakeClock";
 import { createDevice, launchLoops } from "../../support/launchLoops";
 import { pressButton } from "../../support/pressButton";
 
@@ -147,4 +147,17 @@ test("radar reads as loading while its image covers only part of the view", asyn
     await app.dispatch(zoomTo(3), 1000);
 
     expect(screen.getByText("Loading radar…")).toBeOnTheScreen();
+});
+
+test("radar is marked as delayed on its own, over 6 min after its newest scan", async () => {
+    const app = await launchLoopBar({ actions: [radarToggled()] });
+    app.feed.overrideListing = ({ layer }, frames) =>
+        layer === "radar"
+            ? frames.filter(({ scanTime }) => scanTime < "2026-10-07T18:01")
+            : undefined;
+
+    await advanceTime(7 * MINUTE_MS);
+
+    expect(screen.getByText(/^Radar .* · delayed$/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Delayed/)).toBeNull();
 });
