@@ -9,9 +9,12 @@ import { settingsChanged, settingsRestored } from "./settingsReducer";
 export const DEFAULT_VIEWPORT = { lat: 37, lon: -96, zoom: 2.2, bearing: 0, pitch: 0 };
 
 const chooseSatellite = (state) =>
-    LAYERS[state.layer].satellite ??
-    state.satelliteOverride ??
-    getSatelliteForLongitude(state.viewport.lon);
+    state.satelliteOverride ?? getSatelliteForLongitude(state.viewport.lon);
+
+const updateSatellite = (state) => {
+    state.satellite = chooseSatellite(state);
+    if (LAYERS[state.layer].satellite) state.layer = getFullDiskLayer(state.satellite);
+};
 
 const switchLayer = (state, { layer, satellite }) => {
     state.layer = layer;
@@ -43,10 +46,7 @@ const slice = createSlice({
         /** The payload is "east", "west", or null to follow the camera. */
         satelliteOverridden(state, { payload: satelliteOverride }) {
             state.satelliteOverride = satelliteOverride;
-            state.satellite =
-                satelliteOverride ?? getSatelliteForLongitude(state.viewport.lon);
-            if (LAYERS[state.layer].satellite)
-                state.layer = getFullDiskLayer(state.satellite);
+            updateSatellite(state);
             state.isLayerFlightPending = isMesoscaleLayer(state.layer);
         },
         cameraRequested(state, { payload }) {
@@ -67,7 +67,7 @@ const slice = createSlice({
         cameraStopped(state, { payload: { lat, lon, zoom, bearing } }) {
             state.viewport = { lat, lon: wrapLongitude(lon), zoom, bearing, pitch: 0 };
             state.isCameraFlying = false;
-            if (state.layer === "conus") state.satellite = chooseSatellite(state);
+            if (!isMesoscaleLayer(state.layer)) updateSatellite(state);
         },
         /** The payload is `{ width, height, pixelRatio }`, with sizes in dp. */
         mapResized(state, { payload }) {
@@ -88,8 +88,7 @@ const slice = createSlice({
             if (defaultLayer) switchLayer(state, { layer: defaultLayer });
         });
         builder.addCase(settingsRestored, (state, { payload: { defaultLayer } }) => {
-            state.layer = defaultLayer;
-            state.satellite = chooseSatellite(state);
+            switchLayer(state, { layer: defaultLayer });
             state.isLayerFlightPending = isMesoscaleLayer(defaultLayer);
         });
     }

@@ -61,6 +61,25 @@ test("choosing the other satellite on a full disk shows that satellite's disk", 
     expect(state.layer).toBe("west_full");
 });
 
+test("with Automatic, a full disk follows the camera across -105°", () => {
+    const state = applyActions(
+        layerSelected({ layer: "east_full" }),
+        satelliteOverridden(null),
+        stopAt(-130)
+    );
+
+    expect(state).toMatchObject({ layer: "west_full", satellite: "west" });
+});
+
+test("a full disk that is the default layer does not follow the camera", () => {
+    const state = applyActions(
+        settingsRestored({ ...DEFAULT_SETTINGS, defaultLayer: "west_full" }),
+        stopAt(-90)
+    );
+
+    expect(state.layer).toBe("west_full");
+});
+
 test("the stored default layer is the first layer", () => {
     const state = applyActions(
         settingsRestored({ ...DEFAULT_SETTINGS, defaultLayer: "west_full" })
