@@ -1,5 +1,12 @@
 import { runWithDisposal } from "./drawing.js";
 
+// On a phone, font.getTextWidth rounds each glyph's width down to a whole pixel.
+const measureText = (font, text) => {
+    "worklet";
+    const widths = font.getGlyphWidths(font.getGlyphIDs(text));
+    return widths.reduce((sum, width) => sum + width, 0);
+};
+
 /** Draws the caption on a rounded plate in the lower left corner of an image of `size`. */
 export const drawCaption = (
     { Skia },
@@ -20,7 +27,7 @@ export const drawCaption = (
         ].map((line) => ({ ...line, font: track(Skia.Font(typeface, line.fontSize)) }));
 
         const textWidth = Math.max(
-            ...lines.map(({ font, text }) => font.getTextWidth(text))
+            ...lines.map(({ font, text }) => measureText(font, text))
         );
         const width = textWidth + 2 * style.paddingX;
         const height =
