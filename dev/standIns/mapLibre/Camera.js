@@ -1,7 +1,7 @@
 import { use, useImperativeHandle, useLayoutEffect, useState } from "react";
 
 import { MapContext } from "./hooks";
-import { assertMaxZoom, assertNativeLimit } from "./nativeLimits";
+import { assertCameraCenter, assertMaxZoom, assertNativeLimit } from "./nativeLimits";
 
 const moveCamera = (glMap, methodName, { easing, ...stop }) => {
     // maplibre-gl reads a key whose value is undefined as NaN.
@@ -11,6 +11,7 @@ const moveCamera = (glMap, methodName, { easing, ...stop }) => {
         [...center, zoom, bearing].every(Number.isFinite),
         `camera values must be finite but are center ${center}, zoom ${zoom}, bearing ${bearing}`
     );
+    if (stop.center) assertCameraCenter(stop.center);
     glMap[methodName]({ ...Object.fromEntries(entries), essential: true });
 };
 

@@ -32,6 +32,12 @@ export const assertImageCoordinates = (coordinates) => {
     );
 };
 
+export const assertCameraCenter = ([lon]) =>
+    assertNativeLimit(
+        Math.abs(lon) <= 180,
+        `iOS ignores a camera center whose longitude ${lon} is beyond ±180`
+    );
+
 export const assertMaxZoom = (maxZoom) =>
     assertNativeLimit(
         maxZoom <= MAX_GLOBE_ZOOM,

@@ -1,4 +1,5 @@
 import {
+    assertCameraCenter,
     assertImageCoordinates,
     assertMapProps,
     assertMaxZoom,
@@ -15,6 +16,16 @@ const createCoordinates = (west, east) => [
     [east, 10],
     [west, 10]
 ];
+
+describe("assertCameraCenter", () => {
+    test("accepts the antimeridian", () => {
+        expect(() => assertCameraCenter([-180, 0])).not.toThrow();
+    });
+
+    test("refuses a longitude past the antimeridian", () => {
+        expect(() => assertCameraCenter([215, 0])).toThrow("±180");
+    });
+});
 
 describe("assertImageCoordinates", () => {
     test("accepts an image that runs past the antimeridian", () => {
