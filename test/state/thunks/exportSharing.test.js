@@ -24,6 +24,20 @@ afterEach(() => {
     jest.restoreAllMocks();
 });
 
+test("the video is shared, not a temporary file that the encoder left beside it", async () => {
+    const { store, services, getJob } = createExportFixture();
+    const { fileSystem, videoEncoder } = services;
+    const { encodeVideo } = videoEncoder;
+    videoEncoder.encodeVideo = async (options) => {
+        await fileSystem.writeBytes(`${options.outputUri}.sb-1`, Uint8Array.of(0));
+        await encodeVideo(options);
+    };
+
+    await store.dispatch(startExport());
+
+    expect(getJob().outputPath).toMatch(/\.mp4$/);
+});
+
 describe("cleanup", () => {
     test("only the video remains after encoding", async () => {
         const { listExportFiles, outputPath } = await createFinishedExport();
