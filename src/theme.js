@@ -9,6 +9,7 @@ export const colors = {
     secondaryText: "#9aa6b5",
     inverseText: "#0a0d12",
     accent: "#6cc4ff",
+    textSelection: "rgba(108, 196, 255, 0.4)",
     sun: "#ffd166",
     caution: "#ffb547",
     destructive: "#d93a3a",

@@ -1,9 +1,9 @@
-import { PortalProvider } from "@gorhom/portal";
 import { render } from "@testing-library/react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 
+import SheetProvider from "@/components/Common/SheetProvider";
 import { ServicesContext } from "@/hooks/useServices";
 import { createStore } from "@/state";
 
@@ -25,7 +25,7 @@ export const renderWithStore = (element, options = {}) => {
             <Provider store={store}>
                 <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
                     <GestureHandlerRootView>
-                        <PortalProvider>{children}</PortalProvider>
+                        <SheetProvider>{children}</SheetProvider>
                     </GestureHandlerRootView>
                 </SafeAreaProvider>
             </Provider>

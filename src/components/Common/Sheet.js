@@ -1,9 +1,10 @@
 import { Portal } from "@gorhom/portal";
-import { useEffect, useState } from "react";
+import { use, useEffect, useState } from "react";
 
 import useBackHandler from "@/hooks/useBackHandler";
 
 import SheetPanel from "./SheetPanel";
+import { SetOpenSheetCountContext } from "./SheetProvider";
 
 const CLOSE_DURATION_MS = 350;
 
@@ -14,10 +15,17 @@ const CLOSE_DURATION_MS = 350;
  */
 const Sheet = (props) => {
     const { isOpen, onClose } = props;
+    const setOpenSheetCount = use(SetOpenSheetCountContext);
     const [isMounted, setIsMounted] = useState(false);
     if (isOpen && !isMounted) setIsMounted(true);
 
     useBackHandler(isOpen, onClose);
+
+    useEffect(() => {
+        if (!isOpen) return;
+        setOpenSheetCount((count) => count + 1);
+        return () => setOpenSheetCount((count) => count - 1);
+    }, [isOpen, setOpenSheetCount]);
 
     useEffect(() => {
         if (isOpen || !isMounted) return;

@@ -33,7 +33,8 @@ const SheetPanel = ({
     return (
         <View
             role="dialog"
-            aria-modal={isOpen}
+            // A native View ignores aria-modal.
+            accessibilityViewIsModal={isOpen}
             aria-label={title}
             onAccessibilityEscape={onClose}
             style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}

@@ -1,7 +1,10 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 import { colors, fonts, radii, spacing, typography } from "@/theme";
+
+// iOS makes the highlight translucent itself. Android paints it in the given color.
+const SELECTION_COLOR = Platform.OS === "android" ? colors.textSelection : colors.accent;
 
 /** Keep its state inside the Sheet's children: the portal delivers props a render late. */
 const SheetTextInput = ({ style, ...props }) => (
@@ -9,7 +12,9 @@ const SheetTextInput = ({ style, ...props }) => (
         keyboardAppearance="dark"
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.secondaryText}
-        selectionColor={colors.accent}
+        selectionColor={SELECTION_COLOR}
+        cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
         style={[styles.input, style]}
         {...props}
     />

@@ -1,8 +1,8 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import AppText from "@/components/Common/AppText";
 import Card from "@/components/Common/Card";
+import useAnnouncement from "@/hooks/useAnnouncement";
 import { colors, spacing } from "@/theme";
 
 /** An outcome, which a screen reader announces. `color` is a key of `colors`. */
@@ -13,9 +13,7 @@ const ExportMessage = ({
     detail,
     children
 }) => {
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(title);
-    }, [title]);
+    useAnnouncement(title);
 
     return (
         <Card style={styles.card}>

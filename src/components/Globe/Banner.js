@@ -8,6 +8,7 @@ import { useDispatch } from "react-redux";
 
 import AppText from "@/components/Common/AppText";
 import Touchable from "@/components/Common/Touchable";
+import useAnnouncement from "@/hooks/useAnnouncement";
 import { MAX_OVERLAY_FONT_SCALE, TOUCH_TARGET_SIZE, colors, spacing } from "@/theme";
 
 const ICONS = {
@@ -21,9 +22,11 @@ const Banner = ({ type, message, actionLabel, action }) => {
     const dispatch = useDispatch();
     const Icon = ICONS[type];
 
+    useAnnouncement(message);
+
     return (
         <Animated.View entering={FadeIn} style={styles.banner}>
-            <View accessible role="alert" aria-live="polite" style={styles.content}>
+            <View accessible role="alert" style={styles.content}>
                 <Icon size={16} color={colors.caution} />
                 <AppText
                     variant="secondary"

@@ -1,9 +1,9 @@
-import { PortalProvider } from "@gorhom/portal";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import SheetProvider from "@/components/Common/SheetProvider";
 import Toast from "@/components/Common/Toast";
 import useLaunch from "@/hooks/useLaunch";
 import { colors } from "@/theme";
@@ -18,7 +18,7 @@ const RootLayout = () => {
     return (
         <GestureHandlerRootView style={styles.root}>
             <StatusBar style="light" />
-            <PortalProvider>{isReady && <RootStack />}</PortalProvider>
+            <SheetProvider>{isReady && <RootStack />}</SheetProvider>
             {isReady && <Toast />}
         </GestureHandlerRootView>
     );

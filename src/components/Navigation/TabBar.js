@@ -1,7 +1,7 @@
 import Earth from "lucide-react-native/icons/earth";
 import MapPin from "lucide-react-native/icons/map-pin";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import AppText from "@/components/Common/AppText";
@@ -9,6 +9,9 @@ import Touchable from "@/components/Common/Touchable";
 import { TAB_BAR_HEIGHT, colors } from "@/theme";
 
 const ICONS = { index: Earth, places: MapPin, settings: SlidersHorizontal };
+
+// React Native gives "tab" no trait on iOS, so VoiceOver would read it as plain text.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 // The bar lies over the screens, so that the Globe's picture fills the whole window.
 const TabBar = ({ state, descriptors, navigation }) => {
@@ -23,7 +26,7 @@ const TabBar = ({ state, descriptors, navigation }) => {
                 return (
                     <Touchable
                         key={route.key}
-                        role="tab"
+                        role={TAB_ROLE}
                         aria-selected={isSelected}
                         onPress={() => navigation.navigate(route.name)}
                         style={styles.tab}

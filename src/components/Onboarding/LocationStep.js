@@ -1,9 +1,9 @@
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import { useEffect, useState } from "react";
-import { AccessibilityInfo } from "react-native";
+import { useState } from "react";
 import { useDispatch } from "react-redux";
 
 import Button from "@/components/Common/Button";
+import useAnnouncement from "@/hooks/useAnnouncement";
 import { settingsChanged } from "@/state/reducers/settingsReducer";
 import { requestLocation } from "@/state/thunks/locationThunks";
 
@@ -16,9 +16,7 @@ const LocationStep = () => {
     const dispatch = useDispatch();
     const [isPrompting, setIsPrompting] = useState(false);
 
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(TITLE);
-    }, []);
+    useAnnouncement(TITLE);
 
     const finishOnboarding = () => dispatch(settingsChanged({ onboarded: true }));
 

@@ -3,30 +3,38 @@ import { StyleSheet, View } from "react-native";
 import AppText from "@/components/Common/AppText";
 import Card from "@/components/Common/Card";
 import Touchable from "@/components/Common/Touchable";
+import useAnnouncement from "@/hooks/useAnnouncement";
 import { TOUCH_TARGET_SIZE, colors, spacing } from "@/theme";
 
-const StatusMessage = ({ icon: Icon, isCaution = false, title, message, onRetry }) => (
-    <Card style={styles.card}>
-        <View accessible aria-live="polite" style={styles.content}>
-            <Icon size={24} color={isCaution ? colors.caution : colors.secondaryText} />
-            <View style={styles.texts}>
-                <AppText variant="label" color={isCaution ? "caution" : "text"}>
-                    {title}
-                </AppText>
-                <AppText variant="secondary" color="secondaryText">
-                    {message}
-                </AppText>
+const StatusMessage = ({ icon: Icon, isCaution = false, title, message, onRetry }) => {
+    useAnnouncement(title);
+
+    return (
+        <Card style={styles.card}>
+            <View accessible style={styles.content}>
+                <Icon
+                    size={24}
+                    color={isCaution ? colors.caution : colors.secondaryText}
+                />
+                <View style={styles.texts}>
+                    <AppText variant="label" color={isCaution ? "caution" : "text"}>
+                        {title}
+                    </AppText>
+                    <AppText variant="secondary" color="secondaryText">
+                        {message}
+                    </AppText>
+                </View>
             </View>
-        </View>
-        {onRetry && (
-            <Touchable onPress={onRetry} style={styles.retry}>
-                <AppText variant="label" color="accent">
-                    Try again
-                </AppText>
-            </Touchable>
-        )}
-    </Card>
-);
+            {onRetry && (
+                <Touchable onPress={onRetry} style={styles.retry}>
+                    <AppText variant="label" color="accent">
+                        Try again
+                    </AppText>
+                </Touchable>
+            )}
+        </Card>
+    );
+};
 
 const styles = StyleSheet.create({
     card: {

@@ -5,6 +5,7 @@ import AppText from "@/components/Common/AppText";
 import Button from "@/components/Common/Button";
 import SheetTextInput from "@/components/Common/SheetTextInput";
 import env from "@/env";
+import useAnnouncement from "@/hooks/useAnnouncement";
 import { spacing } from "@/theme";
 import {
     DEFAULT_PLACE_NAME,
@@ -14,6 +15,9 @@ import {
 
 // Bounds a paste. `maxLength` counts UTF-16 code units, and one emoji takes up to 15.
 const MAX_CODE_UNIT_COUNT = 1000;
+
+const LENGTH_WARNING = `Only the first ${env.MAX_PLACE_NAME_LENGTH} characters will be saved.`;
+const DISCARD_QUESTION = "Save this name before closing?";
 
 const NameForm = ({
     initialName,
@@ -26,6 +30,9 @@ const NameForm = ({
     const [text, setText] = useState(initialName);
     const characterCount = countCharacters(text.trim());
     const isTooLong = characterCount > env.MAX_PLACE_NAME_LENGTH;
+
+    useAnnouncement(isTooLong ? LENGTH_WARNING : null);
+    useAnnouncement(isConfirmingDiscard ? DISCARD_QUESTION : null);
 
     const handleChangeText = (nextText) => {
         setText(nextText);
@@ -63,14 +70,13 @@ const NameForm = ({
                 />
                 {isTooLong && (
                     <AppText role="alert" variant="secondary" color="caution">
-                        Only the first {env.MAX_PLACE_NAME_LENGTH} characters will be
-                        saved.
+                        {LENGTH_WARNING}
                     </AppText>
                 )}
             </View>
             {isConfirmingDiscard && (
                 <AppText role="alert" variant="label">
-                    Save this name before closing?
+                    {DISCARD_QUESTION}
                 </AppText>
             )}
             <View style={styles.actions}>

@@ -33,6 +33,46 @@ test("the content is removed after the closing animation", () => {
     expect(screen.queryByText("Sheet content")).toBeNull();
 });
 
+describe("the screen behind a sheet", () => {
+    const createScreen = (isOpen) => (
+        <>
+            <Text>Screen content</Text>
+            {createSheet({ isOpen })}
+        </>
+    );
+
+    const isHiddenFromTalkBack = (element) =>
+        element !== null &&
+        (element.props.importantForAccessibility === "no-hide-descendants" ||
+            isHiddenFromTalkBack(element.parent));
+
+    test("is hidden from VoiceOver", () => {
+        renderWithStore(createScreen(true));
+
+        const sheet = screen.getByLabelText("Rename");
+
+        expect(sheet).toHaveProp("accessibilityViewIsModal", true);
+    });
+
+    test("is hidden from TalkBack", () => {
+        renderWithStore(createScreen(true));
+
+        const content = screen.getByText("Screen content", {
+            includeHiddenElements: true
+        });
+
+        expect(isHiddenFromTalkBack(content)).toBe(true);
+    });
+
+    test("is accessible again once the sheet closes", () => {
+        renderWithStore(createScreen(true));
+
+        screen.rerender(createScreen(false));
+
+        expect(screen.getByText("Screen content")).toBeOnTheScreen();
+    });
+});
+
 test("a press on the backdrop calls onClose", () => {
     const onClose = jest.fn();
     renderWithStore(createSheet({ onClose }));

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import NameSheet from "@/components/Places/NameSheet";
 
@@ -93,4 +94,14 @@ test("reopening during the closing animation resets the text", () => {
     screen.rerender(createSheet({ initialName: "Lyon" }));
 
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Lyon");
+});
+
+test("a screen reader announces the question about an edited name", () => {
+    typeName("Cabin");
+
+    pressButton("Cancel");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        "Save this name before closing?"
+    );
 });
