@@ -1,5 +1,5 @@
 import { Portal } from "@gorhom/portal";
-import { use, useEffect, useState } from "react";
+import { use, useEffect, useId, useState } from "react";
 
 import useBackHandler from "@/hooks/useBackHandler";
 
@@ -15,6 +15,7 @@ const CLOSE_DURATION_MS = 350;
  */
 const Sheet = (props) => {
     const { isOpen, onClose } = props;
+    const id = useId();
     const setOpenSheetCount = use(SetOpenSheetCountContext);
     const [isMounted, setIsMounted] = useState(false);
     if (isOpen && !isMounted) setIsMounted(true);
@@ -36,7 +37,8 @@ const Sheet = (props) => {
     if (!isMounted) return null;
     return (
         <Portal>
-            <SheetPanel {...props} />
+            {/* The portal host renders all sheets as one array, without keys. */}
+            <SheetPanel key={id} {...props} />
         </Portal>
     );
 };

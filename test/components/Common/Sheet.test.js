@@ -1,5 +1,5 @@
-import { act, screen } from "@testing-library/react-native";
-import { BackHandler, Platform, Text } from "react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler, Platform, Text, TextInput } from "react-native";
 
 import Sheet from "@/components/Common/Sheet";
 
@@ -31,6 +31,28 @@ test("the content is removed after the closing animation", () => {
     act(() => jest.advanceTimersByTime(1000));
 
     expect(screen.queryByText("Sheet content")).toBeNull();
+});
+
+test("a sheet keeps its state when an earlier sheet is removed", () => {
+    jest.useFakeTimers();
+    const createSheets = (isFirstOpen) => (
+        <>
+            {createSheet({ isOpen: isFirstOpen })}
+            <Sheet isOpen onClose={() => {}}>
+                <TextInput aria-label="Name" />
+            </Sheet>
+        </>
+    );
+    renderWithStore(createSheets(true));
+    fireEvent.changeText(
+        screen.getByLabelText("Name", { includeHiddenElements: true }),
+        "Farm"
+    );
+
+    screen.rerender(createSheets(false));
+    act(() => jest.advanceTimersByTime(1000));
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Farm");
 });
 
 describe("the screen behind a sheet", () => {
