@@ -10,7 +10,8 @@ import { playbackPaused } from "@/state/reducers/playbackReducer";
 import { advanceFrame } from "@/state/thunks/playbackThunks";
 
 import { createNumberedPlaces } from "../../support/createPlaces";
-import { installFakeClock, launchLoops } from "../../support/launchLoops";
+import { installFakeClock } from "../../support/fakeClock";
+import { launchLoops } from "../../support/launchLoops";
 
 jest.mock("expo-router", () => ({ useIsFocused: () => true }));
 
