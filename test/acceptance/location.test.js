@@ -2,7 +2,6 @@ import { geoDistance } from "d3-geo";
 
 import { KANSAS, LYON } from "../support/createPlaces";
 import { openApp } from "./support/openApp";
-import { waitUntil } from "./support/waitUntil";
 
 const EARTH_RADIUS_KM = 6371;
 const DENVER = { lat: 39.7392, lon: -104.9903 };
@@ -15,11 +14,11 @@ const getCameraDistanceKm = async (app, { lat, lon }) => {
     return geoDistance(center, [lon, lat]) * EARTH_RADIUS_KM;
 };
 
-const waitForCentering = async (app, position) => {
+const expectCentering = async (app, position) => {
     await app.waitForMap();
-    await waitUntil(async () => (await getCameraDistanceKm(app, position)) < 1, {
-        description: "the camera to be within 1 km of the position"
-    });
+    await expect(
+        async () => (await getCameraDistanceKm(app, position)) < 1
+    ).toBecomeTruthy();
 };
 
 const tapButton = (app, name) => app.page.getByRole("button", { name }).tap();
@@ -57,13 +56,13 @@ test("check 2: with location granted, the globe opens within 1 km of it", async 
         options: { locationService: { permission: "granted", position: DENVER } }
     });
 
-    await waitForCentering(app, DENVER);
+    await expectCentering(app, DENVER);
 });
 
 test("allowing location in onboarding centers the globe", async () => {
     const app = await finishOnboarding({ promptAnswer: "granted", position: DENVER });
 
-    await waitForCentering(app, DENVER);
+    await expectCentering(app, DENVER);
 });
 
 test("the locate button prompts and centers after the globe was dragged", async () => {
@@ -74,7 +73,7 @@ test("the locate button prompts and centers after the globe was dragged", async 
 
     await tapButton(app, "Center on my location");
 
-    await waitForCentering(app, DENVER);
+    await expectCentering(app, DENVER);
 });
 
 test("the device Place stays and stops updating after revocation", async () => {

@@ -1,6 +1,5 @@
 import { KANSAS, createNumberedPlaces, createPlaces } from "../support/createPlaces";
 import { openApp } from "./support/openApp";
-import { waitUntil } from "./support/waitUntil";
 
 const TEXAS = { lat: 31, lon: -100 };
 
@@ -37,9 +36,11 @@ test("a long-press and a name save a Place at that location", async () => {
 test("a pin shows its name and temperature", async () => {
     const app = await openGlobe(createPlaces(["Farm"]));
 
-    await app.waitForState((state) => state.weather.caches["place-0"]);
+    await expect(app).toReachState((state) => state.weather.caches["place-0"]);
 
-    await waitUntil(async () => /^Farm -?\d+°$/.test(await getRenderedLabels(app)));
+    await expect(async () =>
+        /^Farm -?\d+°$/.test(await getRenderedLabels(app))
+    ).toBecomeTruthy();
 });
 
 test("a tap on a pin opens its card", async () => {
@@ -48,7 +49,7 @@ test("a tap on a pin opens its card", async () => {
 
     await app.touch.tap(await app.projectLocation(KANSAS));
 
-    await app.page.getByRole("heading", { name: "Farm" }).waitFor();
+    await expect(app.page.getByRole("heading", { name: "Farm" })).toBecomeVisible();
 });
 
 test("check 12: the 51st pin is refused and the count stays at 50", async () => {
@@ -58,5 +59,5 @@ test("check 12: the 51st pin is refused and the count stays at 50", async () => 
 
     await app.page.getByText("You can keep up to 50 places").waitFor();
     await app.page.getByRole("tab", { name: "Places" }).tap();
-    await app.page.getByText("50 of 50").waitFor();
+    await expect(app.page.getByText("50 of 50")).toBecomeVisible();
 });

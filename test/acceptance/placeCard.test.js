@@ -85,9 +85,9 @@ test("check 9: offline after a relaunch, the Globe has its banner and the card i
     await app.page.getByText(/^You’re offline/).waitFor();
     await openSheet(app, KANSAS);
 
-    await app.page.getByText(/^Last updated .*\d:\d\d [AP]M$/).waitFor();
-    await app.page.getByTestId("current-conditions").waitFor();
-    await app.page.getByTestId("rain-line").waitFor();
+    await expect(app.page.getByText(/^Last updated .*\d:\d\d [AP]M$/)).toBecomeVisible();
+    await expect(app.page.getByTestId("current-conditions")).toBecomeVisible();
+    await expect(app.page.getByTestId("rain-line")).toBecomeVisible();
 });
 
 test("the sheet returns with the new name after a rename", async () => {
@@ -97,7 +97,7 @@ test("the sheet returns with the new name after a rename", async () => {
     await tapButton(app, "Save");
 
     await tapButton(app, "Close card");
-    await app.waitForState(
+    await expect(app).toReachState(
         ({ places }) => places.items[0].name === "Cabin" && !places.openCardId
     );
 });
@@ -107,7 +107,7 @@ test("Delete closes the sheet, and Undo restores the Place", async () => {
     await tapButton(app, "Delete");
     await app.page.getByRole("dialog").waitFor({ state: "detached" });
     await tapButton(app, "Undo");
-    await app.waitForState(({ places }) => places.items.length === 1);
+    await expect(app).toReachState(({ places }) => places.items.length === 1);
 });
 
 test.each([
@@ -118,15 +118,21 @@ test.each([
     if (route === "/places") await tapButton(app, /^Farm/);
     await tapButton(app, "Show on globe");
 
-    await app.page.getByRole("tab", { name: "Globe", selected: true }).waitFor();
-    await app.waitForState(({ globe }) => Math.abs(globe.viewport.lon - LYON.lon) < 0.01);
+    await expect(
+        app.page.getByRole("tab", { name: "Globe", selected: true })
+    ).toBecomeVisible();
+    await expect(app).toReachState(
+        ({ globe }) => Math.abs(globe.viewport.lon - LYON.lon) < 0.01
+    );
 });
 
 test("a deep link to an unknown Place leads to the Places tab", async () => {
     const app = await openApp({ route: "/place/unknown" });
     await app.page.getByText("Place not found").waitFor();
     await tapButton(app, "See your places");
-    await app.page.getByRole("tab", { name: "Places", selected: true }).waitFor();
+    await expect(
+        app.page.getByRole("tab", { name: "Places", selected: true })
+    ).toBecomeVisible();
 });
 
 test.each([1, 2])("no text leaves a small screen at font scale %i", async (fontScale) => {

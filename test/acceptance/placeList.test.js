@@ -17,10 +17,10 @@ const getRowNames = async () => {
     return labels.map((label) => label.split(",")[0]);
 };
 
-const waitForRowNames = (expectedNames) =>
-    waitUntil(async () => String(await getRowNames()) === String(expectedNames), {
-        description: `the rows ${expectedNames}`
-    });
+const expectRowNames = (expectedNames) =>
+    expect(
+        async () => String(await getRowNames()) === String(expectedNames)
+    ).toBecomeTruthy();
 
 const openPlaces = async (places = createPlaces(["Home", "Farm", "Cabin"])) => {
     app = await openApp({ route: "/places", storedData: { places } });
@@ -32,13 +32,10 @@ const swipeRow = async (name, delta) => {
     await app.touch.drag([x + width - 20, y + height / 2], delta);
 };
 
-const waitForRowOffset = (name, expectedX) =>
-    waitUntil(
-        async () => Math.round((await getRow(name).boundingBox()).x) === expectedX,
-        {
-            description: `row ${name} to rest at x = ${expectedX}`
-        }
-    );
+const expectRowOffset = (name, expectedX) =>
+    expect(
+        async () => Math.round((await getRow(name).boundingBox()).x) === expectedX
+    ).toBecomeTruthy();
 
 // A lifted row is scaled up, which moves its left edge into the gutter.
 const dragRow = (name, deltaY) =>
@@ -51,7 +48,7 @@ test("check 11: a swiped Place is removed and stays gone after a relaunch", asyn
     await openPlaces();
 
     await swipeRow("Farm", LONG_SWIPE);
-    await waitForRowNames(["Home", "Cabin"]);
+    await expectRowNames(["Home", "Cabin"]);
     await app.relaunch({ route: "/places" });
 
     await getRow("Home").waitFor();
@@ -61,21 +58,21 @@ test("check 11: a swiped Place is removed and stays gone after a relaunch", asyn
 test("a short swipe reveals a button that deletes the Place", async () => {
     await openPlaces();
     await swipeRow("Farm", SHORT_SWIPE);
-    await waitForRowOffset("Farm", -76);
+    await expectRowOffset("Farm", -76);
 
     await app.touch.tap(app.page.getByText("Delete", { exact: true }).nth(1));
 
-    await waitForRowNames(["Home", "Cabin"]);
+    await expectRowNames(["Home", "Cabin"]);
 });
 
 test("swiping a second row closes the first", async () => {
     await openPlaces();
     await swipeRow("Farm", SHORT_SWIPE);
-    await waitForRowOffset("Farm", -76);
+    await expectRowOffset("Farm", -76);
 
     await swipeRow("Home", SHORT_SWIPE);
 
-    await waitForRowOffset("Farm", 16);
+    await expectRowOffset("Farm", 16);
 });
 
 test("Undo restores a deleted Place at its position", async () => {
@@ -84,15 +81,15 @@ test("Undo restores a deleted Place at its position", async () => {
 
     await app.page.getByRole("button", { name: "Undo" }).tap();
 
-    await waitForRowNames(["Home", "Farm", "Cabin"]);
-    await waitForRowOffset("Farm", 16);
+    await expectRowNames(["Home", "Farm", "Cabin"]);
+    await expectRowOffset("Farm", 16);
 });
 
 test("a held row is dragged to a position that survives a relaunch", async () => {
     await openPlaces();
 
     await dragRow("Home", 1.8 * ROW_HEIGHT);
-    await waitForRowNames(["Farm", "Cabin", "Home"]);
+    await expectRowNames(["Farm", "Cabin", "Home"]);
     await app.relaunch({ route: "/places" });
 
     await getRow("Home").waitFor();
@@ -105,7 +102,7 @@ test("a row that is released exactly on its new position is reordered", async ()
 
     await dragRow("Home", ROW_HEIGHT);
 
-    await waitForRowNames(["Farm", "Home", "Cabin"]);
+    await expectRowNames(["Farm", "Home", "Cabin"]);
     await waitUntil(async () => (await getRow("Home").boundingBox()).y === expectedY);
 });
 
@@ -114,7 +111,8 @@ test("a tap on a row opens its card", async () => {
 
     await app.touch.tap(getRow("Farm"));
 
-    await app.page.waitForURL("**/place/place-1");
+    await expect(app.page.getByRole("heading", { name: "Farm" })).toBecomeVisible();
+    expect(app.page.url()).toMatch(/\/place\/place-1$/);
 });
 
 test("rows below the screen load their weather once they are scrolled to", async () => {

@@ -69,7 +69,7 @@ test("a new loop length applies to the loop on the Globe", async () => {
     await dragSlider(app, "Loop length", 1 / 3, 0);
     await app.page.getByRole("tab", { name: "Globe" }).tap();
 
-    await app.waitForState((state) => getFrameCount(state) === 6);
+    await expect(app).toReachState((state) => getFrameCount(state) === 6);
 });
 
 test("the location status follows a change in the system settings", async () => {
@@ -82,11 +82,15 @@ test("the location status follows a change in the system settings", async () => 
     await app.callService("locationService", "setPermission", "granted");
     await app.setIsForeground(true);
 
-    await app.page.getByRole("button", { name: "Location Allowed" }).waitFor();
+    await expect(
+        app.page.getByRole("button", { name: "Location Allowed" })
+    ).toBecomeVisible();
 });
 
 test("the version is the app config's", async () => {
     const { page } = await openSettings();
 
-    await page.getByText(previewConfig.expo.version, { exact: true }).waitFor();
+    await expect(
+        page.getByText(previewConfig.expo.version, { exact: true })
+    ).toBecomeVisible();
 });

@@ -1,5 +1,4 @@
 import { openApp } from "../support/openApp";
-import { waitUntil } from "../support/waitUntil";
 
 const getTitleBox = async (options) => {
     const app = await openApp({ route: "/places", options });
@@ -49,7 +48,7 @@ test("the network monitor follows the browser's online state", async () => {
 
     await app.page.context().setOffline(true);
 
-    await waitUntil(
+    await expect(
         async () => !(await app.callService("networkMonitor", "getIsOnline"))
-    );
+    ).toBecomeTruthy();
 });

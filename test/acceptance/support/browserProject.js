@@ -13,7 +13,10 @@ const browserProject = {
     },
     maxWorkers: 1,
     testTimeout: 240000,
-    setupFilesAfterEnv: ["<rootDir>/test/acceptance/support/closeAfterTests.js"]
+    setupFilesAfterEnv: [
+        "<rootDir>/test/acceptance/support/closeAfterTests.js",
+        "<rootDir>/test/acceptance/support/matchers.js"
+    ]
 };
 
 module.exports = { browserProject };
