@@ -17,8 +17,13 @@ const Sheet = (props) => {
     const { isOpen, onClose } = props;
     const id = useId();
     const setOpenSheetCount = use(SetOpenSheetCountContext);
-    const [isMounted, setIsMounted] = useState(false);
-    if (isOpen && !isMounted) setIsMounted(true);
+    const [phase, setPhase] = useState("closed");
+    const [openCount, setOpenCount] = useState(0);
+    if (isOpen && phase !== "open") {
+        setPhase("open");
+        setOpenCount(openCount + 1);
+    }
+    if (!isOpen && phase === "open") setPhase("closing");
 
     useBackHandler(isOpen, onClose);
 
@@ -29,16 +34,18 @@ const Sheet = (props) => {
     }, [isOpen, setOpenSheetCount]);
 
     useEffect(() => {
-        if (isOpen || !isMounted) return;
-        const timer = setTimeout(() => setIsMounted(false), CLOSE_DURATION_MS);
+        if (phase !== "closing") return;
+        const timer = setTimeout(() => setPhase("closed"), CLOSE_DURATION_MS);
         return () => clearTimeout(timer);
-    }, [isOpen, isMounted]);
+    }, [phase]);
 
-    if (!isMounted) return null;
+    if (phase === "closed") return null;
+
+    // The portal host renders all sheets as one array, without keys. Each opening gets a
+    // new panel, because one that is closing ignores a request to open.
     return (
         <Portal>
-            {/* The portal host renders all sheets as one array, without keys. */}
-            <SheetPanel key={id} {...props} />
+            <SheetPanel key={`${id}${openCount}`} {...props} />
         </Portal>
     );
 };

@@ -22,12 +22,9 @@ const SheetPanel = ({
     const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
     useEffect(() => {
-        if (isOpen) {
-            sheetRef.current.snapToIndex(0);
-        } else {
-            Keyboard.dismiss();
-            sheetRef.current.forceClose();
-        }
+        if (isOpen) return;
+        Keyboard.dismiss();
+        sheetRef.current.forceClose();
     }, [isOpen]);
 
     return (

@@ -124,3 +124,14 @@ test("Android's back button closes only the top sheet", () => {
     expect(closeTop).toHaveBeenCalledTimes(1);
     expect(closeBottom).not.toHaveBeenCalled();
 });
+
+test("a sheet that reopens while it closes gets a new panel", () => {
+    renderWithStore(createSheet());
+    const firstContent = screen.getByText("Sheet content");
+
+    screen.rerender(createSheet({ isOpen: false }));
+    screen.rerender(createSheet());
+
+    expect(firstContent).not.toBeOnTheScreen();
+    expect(screen.getByText("Sheet content")).toBeOnTheScreen();
+});
