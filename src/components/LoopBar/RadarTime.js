@@ -6,6 +6,7 @@ import {
     selectDisplayedRadarFrame,
     selectExpectedRadarFrame,
     selectIsRadarImageLoading,
+    selectPartialRadarName,
     selectRadarLoop
 } from "@/state/selectors/radarSelectors";
 import { isLoopDelayed, isLoopUnavailable } from "@/utils/loopStatus";
@@ -22,9 +23,14 @@ const selectRadarLabel = (state, now) => {
     const radarFrame = selectDisplayedRadarFrame(state);
     if (radarFrame && !selectIsRadarImageLoading(state)) {
         const frameTime = selectDisplayedFrame(state)?.scanTime ?? now;
-        const text = formatRadarTime(radarFrame.scanTime, frameTime);
+        const regionName = selectPartialRadarName(state);
         const isDelayed = isLoopDelayed(loop, now);
-        return { text: isDelayed ? `${text} · delayed` : text, isCaution: isDelayed };
+        const parts = [
+            formatRadarTime(radarFrame.scanTime, frameTime),
+            regionName && `${regionName} only`,
+            isDelayed && "delayed"
+        ];
+        return { text: parts.filter(Boolean).join(" · "), isCaution: isDelayed };
     }
 
     const expectedFrame = selectExpectedRadarFrame(state);

@@ -2,6 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import env from "@/env";
 import { selectView } from "@/state/reducers/globeReducer";
+import { getPartialRadarName } from "@/utils/coverage";
 import { isLoaded } from "@/utils/frameList";
 import { containsBounds } from "@/utils/geometry/bounds";
 import { planRadarImage } from "@/utils/geometry/radarPlan";
@@ -13,6 +14,11 @@ const NO_FRAMES = [];
 
 /** The radar's loop, or null while radar is off. */
 export const selectRadarLoop = (state) => state.loops.byKey[state.loops.radarKey] ?? null;
+
+export const selectPartialRadarName = createSelector(
+    [(state) => state.loops.radarRegion, selectView],
+    (region, view) => view && getPartialRadarName(region, view)
+);
 
 /** The box and size of the radar images for the current view. */
 export const selectRadarPlan = createSelector(

@@ -17,14 +17,14 @@ const getSignedDistance = ({ lat, lon }, { n, s, e, w }) => {
     return x > 0 && y > 0 ? Math.hypot(x, y) : Math.max(x, y);
 };
 
-/** Returns the nearest region's name; of two that overlap, the one with more room. */
-export const getRadarRegion = (location) =>
-    Object.keys(RADAR_REGIONS).reduce((nearest, region) =>
-        getSignedDistance(location, RADAR_REGIONS[region]) <
-        getSignedDistance(location, RADAR_REGIONS[nearest])
-            ? region
-            : nearest
+/** Returns the nearest region's name. Of two that contain the location, the first wins. */
+export const getRadarRegion = (location) => {
+    const getDistance = (region) =>
+        Math.max(0, getSignedDistance(location, RADAR_REGIONS[region]));
+    return Object.keys(RADAR_REGIONS).reduce((nearest, region) =>
+        getDistance(region) < getDistance(nearest) ? region : nearest
     );
+};
 
 export const isInRadarCoverage = (location) =>
     Object.values(RADAR_REGIONS).some(

@@ -122,7 +122,7 @@ test("the radar scan's time is named", async () => {
     await launchLoopBar({ actions: [radarToggled()] });
 
     const localTime = moment("2026-10-07T18:00:00Z").format("h:mm A");
-    expect(screen.getByText(`Radar ${localTime}`)).toBeOnTheScreen();
+    expect(screen.getByText(new RegExp(`^Radar ${localTime}`))).toBeOnTheScreen();
 });
 
 test("a frame without a radar scan says so", async () => {
@@ -160,4 +160,14 @@ test("radar is marked as delayed on its own, over 6 min after its newest scan", 
 
     expect(screen.getByText(/^Radar .* · delayed$/)).toBeOnTheScreen();
     expect(screen.queryByText(/^Delayed/)).toBeNull();
+});
+
+test("the radar's region is named while another region is in view", async () => {
+    const puertoRicoAndFlorida = { lat: 18, lon: -70, zoom: 3, bearing: 0 };
+
+    await launchLoopBar({
+        actions: [radarToggled(), cameraStopped(puertoRicoAndFlorida)]
+    });
+
+    expect(screen.getByText(/^Radar .* · Caribbean only$/)).toBeOnTheScreen();
 });

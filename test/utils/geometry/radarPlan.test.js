@@ -25,6 +25,7 @@ const assertForAnyPlan = (check) => {
 test.each([
     ["Kansas", 38, -98, "conus"],
     ["Key West", 24.55, -81.8, "conus"],
+    ["Cuba", 21.5, -79, "conus"],
     ["Anchorage", 61.2, -149.9, "alaska"],
     ["Attu", 52.9, 173, "alaska"],
     ["Honolulu", 21.3, -157.9, "hawaii"],
