@@ -43,11 +43,11 @@ const isImageRequired = weakMapMemoize(
         )
 );
 
-const loadLoopImage = async ({ frame, isFirstImage, getState, services, signal }) => {
+const loadLoopImage = async ({ frame, isUrgent, getState, services, signal }) => {
     const view = selectView(getState());
     const request = createLoopRequest(frame, view, getState().loops.loopLength);
     const isSmallSizeFaster =
-        isFirstImage &&
+        isUrgent &&
         !(await services.frameLoader.hasSourceFile(planSource(request).source));
     return loadImage({
         request: isSmallSizeFaster ? createPreviewRequest(frame, view) : request,
@@ -76,7 +76,7 @@ const loadSavedImage = async ({ frame, getState, services, signal }) => {
     });
 };
 
-const createFrameJob = (listedFrame, isFirstImage) => {
+const createFrameJob = (listedFrame, isUrgent) => {
     const { layer, satellite, scanTime } = listedFrame;
     const target = { key: getLoopKey(layer, satellite), scanTime };
 
@@ -93,7 +93,7 @@ const createFrameJob = (listedFrame, isFirstImage) => {
         }
 
         let hasFailed = false;
-        const image = await loadLoopImage({ ...context, frame, isFirstImage }).catch(
+        const image = await loadLoopImage({ ...context, frame, isUrgent }).catch(
             (error) => {
                 if (isLoaded(frame) || signal.aborted) throw error;
                 hasFailed = true;
@@ -117,13 +117,12 @@ export const selectFrameJobs = createSelector(
             .filter((frame) => isImageRequired(frame, view, loopLength))
             .reverse();
 
-        // The first image has the whole link to itself.
-        if (loadedCount === 0) {
-            return requiredFrames.slice(0, 1).map((frame) => createFrameJob(frame, true));
-        }
-        // Playback needs a second frame more than the first needs detail.
-        if (loadedCount === 1) {
-            requiredFrames.sort((first, second) => isLoaded(first) - isLoaded(second));
+        // Until playback can start, missing frames load in a small size: the first with
+        // the whole link to itself, and the second beside one other job.
+        if (loadedCount < 2) {
+            return requiredFrames
+                .slice(0, loadedCount + 1)
+                .map((frame) => createFrameJob(frame, !isLoaded(frame)));
         }
         return requiredFrames.map((frame) => createFrameJob(frame, false));
     }

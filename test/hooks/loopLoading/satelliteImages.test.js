@@ -35,16 +35,27 @@ test("the newest frame loads first, in a small size", async () => {
     );
 });
 
+test("the second frame is small too, so that the loop moves early", async () => {
+    const app = await launchLoops();
+
+    expect(app.feed.downloadedUrls.slice(1, 3)).toContain(
+        "stub://conus/east/2026-10-07T17:55:00.000Z/625"
+    );
+});
+
 test("the older frames load from newest to oldest", async () => {
     const app = await launchLoops();
 
-    const olderUrls = app.feed.downloadedUrls.filter((url) => /conus.*T17/.test(url));
+    const scanTimes = app.feed.downloadedUrls
+        .filter((url) => /conus.*T17/.test(url))
+        .map((url) => url.split("/").at(-2));
+    const loadingOrder = [...new Set(scanTimes)];
 
-    expect(olderUrls).toHaveLength(11);
-    expect(olderUrls).toEqual([...olderUrls].sort().reverse());
+    expect(loadingOrder).toHaveLength(11);
+    expect(loadingOrder).toEqual([...loadingOrder].sort().reverse());
 });
 
-test("the first frame's small image is replaced by the loop's size", async () => {
+test("the small images are replaced by the loop's size", async () => {
     const app = await launchLoops();
 
     expect(new Set(app.select(selectLoadedFrames).map(getSourceWidth)).size).toBe(1);
