@@ -9,26 +9,33 @@ import { downloadImage, getSourceExtension } from "./downloadImage.js";
 // A second download fills the link while the first waits for its response.
 const DOWNLOAD_CONCURRENCY = 2;
 
+// Each zoom writes a loop of reprojections. In one cache they would evict the sources,
+// which take a download to replace.
+const SOURCE_CACHE_RATIO = 2 / 3;
+
 const getCacheKey = (...parts) => uuid.v5(JSON.stringify(parts), uuid.URL);
 
 /** Downloads, reprojects and caches the images of satellite and radar frames. */
 export const createFrameLoader = ({ fileSystem, frameRenderer }) => {
-    const cache = createFileCache({
-        fileSystem,
-        directory: `${fileSystem.cacheDirectory}/frames`,
-        maxByteCount: env.MAX_CACHE_BYTES
-    });
+    const createCache = (name, ratio) =>
+        createFileCache({
+            fileSystem,
+            directory: `${fileSystem.cacheDirectory}/${name}`,
+            maxByteCount: ratio * env.MAX_CACHE_BYTES
+        });
+    const sourceCache = createCache("frames", SOURCE_CACHE_RATIO);
+    const reprojectionCache = createCache("reprojections", 1 - SOURCE_CACHE_RATIO);
     const limitDownload = pLimit(DOWNLOAD_CONCURRENCY);
     const limitRender = pLimit(1);
     const activeDownloads = new Map();
 
-    const findSourceFile = ({ url }) => cache.findFile(getCacheKey(url));
+    const findSourceFile = ({ url }) => sourceCache.findFile(getCacheKey(url));
 
     const hasSourceFile = async (source) => Boolean(await findSourceFile(source));
 
     const downloadSourceFile = async ({ source, signal, onProgress }) => {
         const download = limitDownload(() =>
-            cache.addFile({
+            sourceCache.addFile({
                 key: getCacheKey(source.url),
                 extension: getSourceExtension(source),
                 writeFile: (uri) =>
@@ -71,7 +78,7 @@ export const createFrameLoader = ({ fileSystem, frameRenderer }) => {
             });
         } catch (error) {
             // An undecodable file would fail every retry.
-            await cache.removeFile(getCacheKey(source.url));
+            await sourceCache.removeFile(getCacheKey(source.url));
             throw error;
         }
     };
@@ -82,7 +89,7 @@ export const createFrameLoader = ({ fileSystem, frameRenderer }) => {
         const key = getCacheKey(source.url, frame.extent, bounds, width, height);
         const sourcePath = await loadSourceFile({ source, signal });
 
-        let localPath = await cache.findFile(key);
+        let localPath = await reprojectionCache.findFile(key);
         if (!localPath) {
             const { bytes, extension } = await limitRender(() =>
                 reprojectSourceFile({ frame, source, sourcePath, plan, signal })
@@ -94,9 +101,14 @@ export const createFrameLoader = ({ fileSystem, frameRenderer }) => {
                 await fileSystem.writeBytes(uri, bytes);
                 return bytes.length;
             };
-            localPath = await cache.addFile({ key, extension, writeFile });
+            localPath = await reprojectionCache.addFile({ key, extension, writeFile });
         }
         return { ...plan, url: source.url, localPath, sourcePath };
+    };
+
+    const retainFiles = (uris) => {
+        sourceCache.retainFiles(uris);
+        reprojectionCache.retainFiles(uris);
     };
 
     return {
@@ -104,6 +116,6 @@ export const createFrameLoader = ({ fileSystem, frameRenderer }) => {
         loadSourceFile,
         copySourceFile,
         loadFrameImage,
-        retainFiles: cache.retainFiles
+        retainFiles
     };
 };

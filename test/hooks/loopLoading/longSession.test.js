@@ -15,7 +15,9 @@ installFakeClock();
 
 const measureResources = async (app) => {
     const { fileSystem } = app;
-    const files = await fileSystem.listFiles(`${fileSystem.cacheDirectory}/frames`);
+    const listFiles = (name) =>
+        fileSystem.listFiles(`${fileSystem.cacheDirectory}/${name}`);
+    const files = [...(await listFiles("frames")), ...(await listFiles("reprojections"))];
     return {
         timerCount: jest.getTimerCount(),
         imageCount: app.select(selectMountedImages).length,

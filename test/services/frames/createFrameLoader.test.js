@@ -62,6 +62,21 @@ test("an image whose signal aborted during reprojection is not cached", async ()
     expect(reprojectFrame).toHaveBeenCalledTimes(2);
 });
 
+test("reprojections do not evict another frame's source", async () => {
+    const limit = jest.replaceProperty(env, "MAX_CACHE_BYTES", 3 * PNG_BYTES.length);
+    const { loader } = createLoader();
+    limit.restore();
+    const otherSource = { ...source, url: "stub://east_full/678" };
+    await loader.loadSourceFile({ source: otherSource });
+
+    for (const width of [10, 20, 30, 40]) {
+        const plan = { ...imageRequest.plan, width };
+        await loader.loadFrameImage({ ...imageRequest, plan });
+    }
+
+    expect(await loader.hasSourceFile(otherSource)).toBe(true);
+});
+
 test("concurrent requests share one download", async () => {
     const { loader, feed } = createLoader();
 
