@@ -15,6 +15,7 @@ export const colors = {
     destructive: "#d93a3a",
     destructiveLabel: "#ffffff",
     coolTemperature: "#7fd6c9",
+    compassNorth: "#ff5c5c",
 
     // Controls and text that lie over imagery
     overlay: "rgba(14, 18, 25, 0.88)",
@@ -79,6 +80,7 @@ export const TOUCH_TARGET_SIZE = 44;
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.4;
 export const TAB_BAR_HEIGHT = 54;
+export const LOOP_BAR_HEIGHT = 126;
 
 // Text over the globe grows less than other text, so that the imagery stays in view.
 export const MAX_OVERLAY_FONT_SCALE = 1.4;

@@ -101,7 +101,7 @@ test("after a relaunch offline, the saved loop loads under the offline banner", 
     expect(frames.map((frame) => frame.scanTime)).toEqual(
         savedFrames.map((frame) => frame.scanTime)
     );
-    await app.page.getByText("You’re offline. Playing the last saved loop.").waitFor();
+    await app.page.getByText("You’re offline. Showing the saved loop.").waitFor();
 });
 
 test("an unknown route leads back to the globe", async () => {

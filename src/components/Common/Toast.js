@@ -12,7 +12,8 @@ import Touchable from "./Touchable";
 
 const DISPLAY_DURATION_MS = 7000;
 
-const Toast = () => {
+/** `bottomOffset` raises the toast over controls that lie above the tab bar. */
+const Toast = ({ bottomOffset = 0 }) => {
     const dispatch = useDispatch();
     const insets = useSafeAreaInsets();
     const notice = useSelector((state) => state.notices.current);
@@ -36,7 +37,7 @@ const Toast = () => {
             entering={FadeInDown}
             style={[
                 styles.position,
-                { bottom: insets.bottom + TAB_BAR_HEIGHT + spacing.medium }
+                { bottom: insets.bottom + TAB_BAR_HEIGHT + spacing.medium + bottomOffset }
             ]}
         >
             <View role="alert" style={styles.toast}>
@@ -59,7 +60,10 @@ const styles = StyleSheet.create({
         paddingLeft: spacing.gutter,
         paddingVertical: spacing.tiny,
         borderRadius: radii.card,
-        backgroundColor: colors.selected
+        borderWidth: 1,
+        borderColor: colors.overlayBorder,
+        backgroundColor: colors.selected,
+        boxShadow: `0 4px 16px ${colors.scrimMiddle}`
     },
     message: { flex: 1, paddingVertical: spacing.small },
     action: {

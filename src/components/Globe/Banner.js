@@ -54,6 +54,7 @@ const Banner = ({ type, message, actionLabel, action }) => {
 const styles = StyleSheet.create({
     banner: {
         maxWidth: "100%",
+        flexShrink: 1,
         flexDirection: "row",
         alignItems: "center",
         borderRadius: TOUCH_TARGET_SIZE / 2,

@@ -8,6 +8,7 @@ import {
     selectRadarBanner
 } from "@/state/selectors/bannerSelectors";
 import { spacing } from "@/theme";
+import { isMesoscaleLayer } from "@/utils/layers";
 
 import Banner from "./Banner";
 
@@ -17,13 +18,15 @@ const Banners = () => {
         useSelector(selectCoverageBanner),
         useSelector(selectRadarBanner)
     ].filter(Boolean);
+    // A sector fills the space between the controls, and the hint would cover its label.
+    const isMesoscale = useSelector((state) => isMesoscaleLayer(state.globe.layer));
 
     return (
         <View style={styles.banners}>
             {banners.map((banner) => (
                 <Banner key={banner.type} {...banner} />
             ))}
-            {banners.length === 0 && <PinHint />}
+            {banners.length === 0 && !isMesoscale && <PinHint />}
         </View>
     );
 };

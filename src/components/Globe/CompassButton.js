@@ -1,8 +1,9 @@
-import Navigation2 from "lucide-react-native/icons/navigation-2";
 import { useDispatch, useSelector } from "react-redux";
 
 import IconButton from "@/components/Common/IconButton";
 import { resetBearing } from "@/state/thunks/cameraThunks";
+
+import CompassNeedle from "./CompassNeedle";
 
 const CompassButton = () => {
     const dispatch = useDispatch();
@@ -13,7 +14,7 @@ const CompassButton = () => {
 
     return (
         <IconButton
-            icon={Navigation2}
+            icon={CompassNeedle}
             label="Point north up"
             variant="overlay"
             onPress={() => dispatch(resetBearing())}

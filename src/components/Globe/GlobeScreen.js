@@ -16,10 +16,10 @@ import usePlayback from "@/hooks/usePlayback";
 import { baseMapRetried, mapResized } from "@/state/reducers/globeReducer";
 import { colors } from "@/theme";
 
-import BottomControls from "./BottomControls";
+import GlobeControls from "./GlobeControls";
 import GlobeMap from "./GlobeMap";
 import GlobePlaceholder from "./GlobePlaceholder";
-import TopControls from "./TopControls";
+import PinRevealingView from "./PinRevealingView";
 
 const GlobeScreen = () => {
     const dispatch = useDispatch();
@@ -28,6 +28,7 @@ const GlobeScreen = () => {
     const [isExportOpen, setIsExportOpen] = useState(false);
     const baseMap = useBaseMap();
     const hasBaseMapFailed = useSelector((state) => state.globe.hasBaseMapFailed);
+    const isNamingPin = useSelector((state) => state.places.provisionalPin !== null);
 
     const isVisible = isFocused && isForeground;
     useLoopLoading(isVisible);
@@ -55,17 +56,17 @@ const GlobeScreen = () => {
     return (
         <View style={styles.screen} onLayout={handleLayout}>
             {baseMap ? (
-                <GlobeMap baseMap={baseMap} isVisible={isVisible} />
+                <PinRevealingView>
+                    <GlobeMap baseMap={baseMap} isVisible={isVisible} />
+                </PinRevealingView>
             ) : (
                 <GlobePlaceholder />
             )}
             {/* Behind the Export sheet, the globe shows only what the video will. */}
-            {!isExportOpen && (
-                <>
-                    <BottomControls onShare={() => setIsExportOpen(true)} />
-                    <TopControls />
-                </>
-            )}
+            <GlobeControls
+                isHidden={isExportOpen || isNamingPin}
+                onShare={() => setIsExportOpen(true)}
+            />
             <PinSheets />
             <PlaceCardSheet />
             <ExportSheet isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />

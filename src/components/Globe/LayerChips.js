@@ -7,8 +7,10 @@ import { layerSelected } from "@/state/reducers/globeReducer";
 import { spacing } from "@/theme";
 import { LAYERS } from "@/utils/layers";
 
-// Part of the preceding chip stays visible, to show that the row scrolls.
+// Part of the preceding chip stays visible, to show that the row scrolls. The trailing
+// space allows that for the last chips too.
 const LEADING_SPACE = 84;
+const TRAILING_SPACE = 96;
 
 const LayerChips = () => {
     const dispatch = useDispatch();
@@ -49,7 +51,11 @@ const LayerChips = () => {
 };
 
 const styles = StyleSheet.create({
-    chips: { gap: spacing.small, paddingHorizontal: spacing.gutter }
+    chips: {
+        gap: spacing.small,
+        paddingLeft: spacing.gutter,
+        paddingRight: TRAILING_SPACE
+    }
 });
 
 export default LayerChips;

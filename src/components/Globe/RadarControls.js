@@ -4,13 +4,16 @@ import { useDispatch, useSelector } from "react-redux";
 
 import Chip from "@/components/Common/Chip";
 import { radarToggled } from "@/state/reducers/loopsReducer";
+import { selectIsInRadarCoverage } from "@/state/selectors/bannerSelectors";
 import { spacing } from "@/theme";
 
+import Banner from "./Banner";
 import RadarLegend from "./RadarLegend";
 
 const RadarControls = () => {
     const dispatch = useDispatch();
     const isEnabled = useSelector((state) => Boolean(state.loops.radarKey));
+    const isInCoverage = useSelector(selectIsInRadarCoverage);
 
     return (
         <View style={styles.row}>
@@ -21,7 +24,10 @@ const RadarControls = () => {
                 isSelected={isEnabled}
                 onPress={() => dispatch(radarToggled())}
             />
-            {isEnabled && <RadarLegend />}
+            {isEnabled && isInCoverage && <RadarLegend />}
+            {isEnabled && !isInCoverage && (
+                <Banner type="radar" message="No radar in this area." />
+            )}
         </View>
     );
 };

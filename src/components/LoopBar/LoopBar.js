@@ -7,7 +7,7 @@ import { useDispatch, useSelector } from "react-redux";
 import IconButton from "@/components/Common/IconButton";
 import { playbackPaused, playbackStarted } from "@/state/reducers/playbackReducer";
 import { selectHasLoop } from "@/state/selectors/loopSelectors";
-import { colors, spacing } from "@/theme";
+import { LOOP_BAR_HEIGHT, colors, spacing } from "@/theme";
 
 import FrameAge from "./FrameAge";
 import FrameClock from "./FrameClock";
@@ -59,9 +59,13 @@ const LoopBar = ({ onShare }) => {
 };
 
 const styles = StyleSheet.create({
-    bar: { gap: 10, pointerEvents: "box-none" },
+    bar: {
+        minHeight: LOOP_BAR_HEIGHT,
+        justifyContent: "flex-end",
+        gap: 10,
+        pointerEvents: "box-none"
+    },
     details: {
-        minHeight: 68,
         flexDirection: "row",
         alignItems: "flex-end",
         gap: spacing.small,

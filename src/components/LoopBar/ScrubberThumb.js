@@ -6,7 +6,7 @@ import { colors } from "@/theme";
 
 import { SEGMENT_GAP } from "./ScrubberTrack";
 
-const MAX_WIDTH = 22;
+const MAX_WIDTH = 18;
 const SLIDE_TIMING = { duration: 70 };
 
 /** Slides to an adjacent segment, and jumps to any other, as when the loop restarts. */

@@ -1,16 +1,19 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 
 import Touchable from "@/components/Common/Touchable";
 import { selectDisplayedFrame } from "@/state/selectors/loopSelectors";
-import { TOUCH_TARGET_SIZE, colors, spacing } from "@/theme";
-import { formatSourceName, isMesoscaleLayer } from "@/utils/layers";
+import { MAX_OVERLAY_FONT_SCALE, TOUCH_TARGET_SIZE, colors, spacing } from "@/theme";
+import { SATELLITES, formatSourceName, isMesoscaleLayer } from "@/utils/layers";
 import { formatSectorLocation } from "@/utils/loopText";
 
 import LoopBarText from "./LoopBarText";
 import SatelliteSheet from "./SatelliteSheet";
+
+// In a narrower window the layer's name would wrap. The selected chip still shows it.
+const MIN_FULL_NAME_WIDTH = 380;
 
 const selectSectorExtent = (state) => {
     const frame = selectDisplayedFrame(state);
@@ -26,6 +29,9 @@ const SourceButton = () => {
         () => extent && formatSectorLocation({ satellite, extent }),
         [satellite, extent]
     );
+    const { width, fontScale } = useWindowDimensions();
+    const hasRoomForLayer =
+        width >= MIN_FULL_NAME_WIDTH * Math.min(fontScale, MAX_OVERLAY_FONT_SCALE);
 
     return (
         <>
@@ -36,7 +42,9 @@ const SourceButton = () => {
             >
                 <View style={styles.row}>
                     <LoopBarText variant="label" color="text" style={styles.name}>
-                        {formatSourceName(layer, satellite)}
+                        {hasRoomForLayer
+                            ? formatSourceName(layer, satellite)
+                            : SATELLITES[satellite].name}
                     </LoopBarText>
                     <ChevronDown size={16} color={colors.overlayText} />
                 </View>

@@ -4,11 +4,11 @@ import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import SheetProvider from "@/components/Common/SheetProvider";
-import Toast from "@/components/Common/Toast";
 import useLaunch from "@/hooks/useLaunch";
 import { colors } from "@/theme";
 
 import RootStack from "./RootStack";
+import RouteToast from "./RouteToast";
 
 preventAutoHideAsync();
 
@@ -19,7 +19,7 @@ const RootLayout = () => {
         <GestureHandlerRootView style={styles.root}>
             <StatusBar style="light" />
             <SheetProvider>{isReady && <RootStack />}</SheetProvider>
-            {isReady && <Toast />}
+            {isReady && <RouteToast />}
         </GestureHandlerRootView>
     );
 };

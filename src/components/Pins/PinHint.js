@@ -21,7 +21,7 @@ const PinHint = () => {
                 maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
                 style={styles.text}
             >
-                Long-press the globe to pin a place
+                Long-press to pin a place
             </AppText>
             <IconButton
                 icon={X}

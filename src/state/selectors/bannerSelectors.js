@@ -34,8 +34,8 @@ export const selectLoopBanner = createSelector(
     (loop, isOnline) => {
         if (!isOnline) {
             const message = loop.frames.some(isLoaded)
-                ? "You’re offline. Playing the last saved loop."
-                : "You’re offline. This loop will load when you reconnect.";
+                ? "You’re offline. Showing the saved loop."
+                : "You’re offline. Reconnect to load this loop.";
             return { type: "offline", message };
         }
         if (isLoopUnavailable(loop)) {
@@ -106,18 +106,12 @@ export const selectCoverageBanner = createSelector(
     }
 );
 
+export const selectIsInRadarCoverage = (state) => isInRadarCoverage(state.globe.viewport);
+
 export const selectRadarBanner = createSelector(
-    [
-        selectRadarLoop,
-        selectIsRadarIncomplete,
-        (state) => state.globe.viewport,
-        selectIsOnline
-    ],
-    (loop, isIncomplete, viewport, isOnline) => {
-        if (!loop) return null;
-        if (!isInRadarCoverage(viewport)) {
-            return { type: "radar", message: "Radar doesn’t cover this area." };
-        }
+    [selectRadarLoop, selectIsRadarIncomplete, selectIsInRadarCoverage, selectIsOnline],
+    (loop, isIncomplete, isInCoverage, isOnline) => {
+        if (!loop || !isInCoverage) return null;
 
         const hasFailed = loop.status === "error" || isLoopUnavailable(loop);
         if (!hasFailed && !isIncomplete) return null;

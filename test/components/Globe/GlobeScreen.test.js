@@ -79,3 +79,12 @@ describe("polling", () => {
         expect(await countPollsInTenMinutes("background")).toBe(0);
     });
 });
+
+test("the controls are hidden behind the Export sheet", async () => {
+    await launchGlobe();
+
+    pressButton("Share");
+    await advanceTime(0);
+
+    expect(screen.queryByRole("switch", { name: "Radar" })).toBeNull();
+});

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import TopControls from "@/components/Globe/TopControls";
+import { cameraStopped } from "@/state/reducers/globeReducer";
 import { radarToggled } from "@/state/reducers/loopsReducer";
 
 import { installFakeClock } from "../../support/fakeClock";
@@ -47,4 +48,14 @@ test("the legend gives a screen reader the meaning of each color", async () => {
     await launchControls([radarToggled()]);
 
     expect(queryLegend()).toHaveAccessibleName(/light.*moderate.*heavy.*extreme/);
+});
+
+test("outside radar coverage, a message replaces the legend", async () => {
+    await launchControls([
+        radarToggled(),
+        cameraStopped({ lat: 16, lon: -99, zoom: 5, bearing: 0 })
+    ]);
+
+    expect(screen.getByText("No radar in this area.")).toBeOnTheScreen();
+    expect(queryLegend()).toBeNull();
 });

@@ -7,7 +7,7 @@ import { KANSAS } from "../../support/createPlaces";
 import { pressButton } from "../../support/pressButton";
 import { renderWithStore } from "../../support/renderWithStore";
 
-const queryHint = () => screen.queryByText("Long-press the globe to pin a place");
+const queryHint = () => screen.queryByText("Long-press to pin a place");
 
 test("the hint is shown until a pin exists, also with a device Place", () => {
     renderWithStore(<PinHint />, { actions: [addDevicePlace(KANSAS)] });
