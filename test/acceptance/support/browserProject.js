@@ -5,7 +5,7 @@ const browserProject = {
     transform: {
         // page.evaluate sends a function's source to the page, where the helpers that
         // babel-preset-expo inserts do not exist.
-        "/test/(acceptance|captures)/.*\\.js$": [
+        "/test/(acceptance|captures|screenshots)/.*\\.js$": [
             "babel-jest",
             { configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] }
         ],

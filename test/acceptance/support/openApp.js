@@ -1,4 +1,3 @@
-import { mkdir } from "node:fs/promises";
 import path from "node:path";
 
 import { openContext } from "./browser";
@@ -86,12 +85,8 @@ const createPageHelpers = (page, deviceScaleFactor) => {
             ),
 
         readPixels: async () => decodePixels(await page.screenshot(), deviceScaleFactor),
-        saveScreenshot: async (name) => {
-            await mkdir(SCREENSHOT_DIRECTORY, { recursive: true });
-            await page.screenshot({
-                path: path.join(SCREENSHOT_DIRECTORY, `${name}.png`)
-            });
-        }
+        saveScreenshot: (name) =>
+            page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${name}.png`) })
     };
 };
 
