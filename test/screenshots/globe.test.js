@@ -75,7 +75,11 @@ test.each(DEVICE_NAMES)("pins on %s", async (deviceName) => {
         payload: createNumberedPlaces(50)
     });
     await app.page.getByRole("dialog").waitFor({ state: "detached" });
-    await app.touch.longPress(await app.projectLocation({ lat: 33, lon: -102 }));
+    // The toast would expire while the page is busy with 50 forecasts.
+    await app.capture("globe-many-pins");
+
+    await app.touch.longPress(await app.projectLocation({ lat: 30, lon: -108 }));
+    await app.waitForText("You can keep up to");
     await app.capture("globe-place-limit");
 });
 

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { VIEWPORTS, openApp } from "../../acceptance/support/openApp";
+import { waitUntil } from "../../acceptance/support/waitUntil";
 
 const NOTCH_INSETS = { top: 47, bottom: 34 };
 const START_TIME = "2026-06-05T16:07:00-05:00";
@@ -64,6 +65,12 @@ export const openDevice = async (deviceName, appOptions = {}) => {
         captureAboveKeyboard: async (stateName) => {
             const content = createKeyboardStyle(keyboardHeight);
             const styleElement = await app.page.addStyleTag({ content });
+            await waitUntil(async () => {
+                const { y, height } = await app.page
+                    .getByRole("button", { name: "Save" })
+                    .boundingBox();
+                return y + height <= viewport.height - keyboardHeight;
+            });
             await capture(stateName);
             await styleElement.evaluate((element) => element.remove());
         },
