@@ -5,8 +5,8 @@ import { useSelector } from "react-redux";
 import { selectView } from "@/state/reducers/globeReducer";
 import { projectLocation } from "@/utils/geometry/camera";
 
-// The name sheet and the keyboard leave about the top quarter of the screen uncovered.
-const PIN_HEIGHT_RATIO = 0.18;
+// On a small phone, the name sheet and the keyboard cover all but the top fifth.
+const PIN_HEIGHT_RATIO = 0.14;
 
 const selectOffset = (state) => {
     const view = selectView(state);

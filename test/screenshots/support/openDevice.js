@@ -24,6 +24,13 @@ export const DEVICES = {
 
 export const DEVICE_NAMES = Object.keys(DEVICES);
 
+// Runs in the page. A sheet measures itself over several frames before it starts to move.
+const waitForLayout = async () => {
+    for (let frameIndex = 0; frameIndex < 6; frameIndex++) {
+        await new Promise(requestAnimationFrame);
+    }
+};
+
 // Chromium has no keyboard. A gray block covers its area, and sheets end above it.
 const createKeyboardStyle = (height) => `
     [role="dialog"] { bottom: ${height}px !important; }
@@ -55,6 +62,7 @@ export const openDevice = async (deviceName, appOptions = {}) => {
     });
 
     const capture = async (stateName) => {
+        await app.page.evaluate(waitForLayout);
         await sleep(TRANSITION_DURATION_MS);
         return app.saveScreenshot(`${deviceName}/${stateName}`);
     };
