@@ -4,6 +4,7 @@ import {
     setServiceControls,
     tapSheetButton
 } from "../acceptance/support/exportSteps";
+import { waitUntil } from "../acceptance/support/waitUntil";
 import { GULF_CAMERA, moveCamera, waitForImagery } from "./support/globeSteps";
 import { DEVICE_NAMES, openDevice } from "./support/openDevice";
 
@@ -33,6 +34,10 @@ test.each(DEVICE_NAMES)("export on %s", async (deviceName) => {
     await waitForImagery(app);
     await app.page.evaluate(stallDownloads);
     await openExportSheet(app);
+    await waitUntil(async () => {
+        const { y } = await app.page.getByText("Share this loop").boundingBox();
+        return y < app.page.viewportSize().height;
+    });
     await app.capture("export-options");
 
     await tapSheetButton(app, "Create video");
