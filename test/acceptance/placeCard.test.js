@@ -4,16 +4,25 @@ import { getForecastRows, openPlaceCard } from "./support/openPlaceCard";
 import { waitUntil } from "./support/waitUntil";
 
 const LONG_NAME = "Grandma and Grandpa’s Lakeside Homestead";
+const STABLE_SAMPLE_COUNT = 6;
 
 /** A sheet or a screen can still be moving into view when its content appears. */
-const tapWhenStable = async (app, locator) => {
-    await locator.tap({ trial: true });
-    await app.touch.tap(locator);
+const tapWhenStable = async (locator) => {
+    // Playwright compares only two frames, between which a busy page's spring can stall.
+    const offsets = [];
+    await waitUntil(async () => {
+        offsets.push((await locator.boundingBox())?.y);
+        const recentOffsets = offsets.slice(-STABLE_SAMPLE_COUNT);
+        return (
+            recentOffsets.length === STABLE_SAMPLE_COUNT &&
+            new Set(recentOffsets).size === 1
+        );
+    });
+    await locator.tap();
 };
 
-const tapButton = (app, name) =>
-    tapWhenStable(app, app.page.getByRole("button", { name }));
-const tapTab = (app, name) => tapWhenStable(app, app.page.getByRole("tab", { name }));
+const tapButton = (app, name) => tapWhenStable(app.page.getByRole("button", { name }));
+const tapTab = (app, name) => tapWhenStable(app.page.getByRole("tab", { name }));
 
 // The card needs no imagery, and a playing loop keeps the software GPU busy.
 const openGlobe = (appOptions) =>
