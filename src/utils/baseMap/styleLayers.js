@@ -64,7 +64,6 @@ const createLineLayer = ({ sourceLayer, minZoom, widths, opacities }) => ({
     "source-layer": sourceLayer,
     // The zoom of a globe can be negative, where a minzoom of 0 hides the layer.
     ...(minZoom > 0 && { minzoom: minZoom }),
-    layout: { "line-join": "round" },
     paint: {
         "line-color": mapColors.line,
         "line-width": interpolateByZoom(widths),
