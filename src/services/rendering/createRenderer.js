@@ -7,10 +7,22 @@ import { createMercatorScanPass } from "./passes.js";
 import { isScanOpaque } from "./scanMask.js";
 import { encodePass } from "./worklets/drawing.js";
 
-const OPAQUE_ENCODING = { extension: "jpg", format: "JPEG", quality: 92 };
+const OPAQUE_ENCODING = {
+    extension: "jpg",
+    format: "JPEG",
+    quality: 92,
+    ditherLevels: 0
+};
 
 // Quality 100 selects lossless WebP, which Skia encodes faster than PNG or lossy WebP.
-const TRANSLUCENT_ENCODING = { extension: "webp", format: "WEBP", quality: 100 };
+// libwebp spends most of that time comparing short repeats in smooth areas. Dither removes
+// the repeats, and changes a pixel less than the JPEG encoding does.
+const TRANSLUCENT_ENCODING = {
+    extension: "webp",
+    format: "WEBP",
+    quality: 100,
+    ditherLevels: 2
+};
 
 // A PNG file of one gray pixel
 const WARM_UP_IMAGE =
@@ -38,10 +50,18 @@ export const createRenderer = (callWorklet) => {
     const runWorklet = (worklet, request) => limit(() => callWorklet(worklet, request));
 
     const reprojectFrame = async ({ bounds, width, height, ...scan }) => {
-        const { extension, format, quality } = isScanOpaque({ ...scan, bounds })
+        const { extension, format, quality, ditherLevels } = isScanOpaque({
+            ...scan,
+            bounds
+        })
             ? OPAQUE_ENCODING
             : TRANSLUCENT_ENCODING;
-        const pass = createMercatorScanPass(scan, { bounds, width, height });
+        const pass = createMercatorScanPass(scan, {
+            bounds,
+            width,
+            height,
+            ditherLevels
+        });
         const bytes = await runWorklet(encodePass, {
             pass,
             width,

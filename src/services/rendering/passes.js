@@ -51,8 +51,8 @@ const getGlobeUniforms = ({ view, width, height }, centralLon) => {
     };
 };
 
-/** Draws a scan into a Web Mercator image of `bounds`. */
-export const createMercatorScanPass = (scan, { bounds, width, height }) => {
+/** Draws a scan into a Web Mercator image of `bounds`, dithered by ±`ditherLevels` of 255. */
+export const createMercatorScanPass = (scan, { bounds, width, height, ditherLevels }) => {
     // The shader's sine needs a longitude within 180° of the satellite's.
     const satelliteLon = unwrapLongitude(
         SATELLITES[scan.satellite].lon,
@@ -70,7 +70,8 @@ export const createMercatorScanPass = (scan, { bounds, width, height }) => {
         uniforms: {
             ...getScanUniforms(scan),
             mercatorOrigin: [toRadians(bounds.w - satelliteLon), getMercatorY(bounds.n)],
-            mercatorPerPixel: [size.width / width, -size.height / height]
+            mercatorPerPixel: [size.width / width, -size.height / height],
+            ditherAmplitude: ditherLevels / 255
         },
         rect: { x: 0, y: 0, width, height },
         opacity: 1,

@@ -80,6 +80,7 @@ half4 sampleImage(float3 normal) {
 const MERCATOR_OUTPUT = `
 uniform float2 mercatorOrigin;
 uniform float2 mercatorPerPixel;
+uniform float ditherAmplitude; // as a fraction of a channel's range
 
 // The built-in sin and cos can be off by 2 pixels at zoom 7.
 float2 getCosineAndSine(float angle) {
@@ -90,12 +91,21 @@ float2 getCosineAndSine(float angle) {
     return float2(1 - 2 * halfSineSquared, 2 * halfSine * sqrt(abs(1 - halfSineSquared)));
 }
 
+// Pseudorandom values from -1 to 1, which depend on the pixel's position alone
+float3 getNoise(float2 pixel) {
+    float3 phases = fract(
+        pixel.x * float3(0.7549, 0.3183, 0.4142) + pixel.y * float3(0.5698, 0.7321, 0.2361));
+    return 2 * fract(251 * phases * (phases.yzx + 3)) - 1;
+}
+
 half4 main(float2 pixel) {
     float2 mercator = mercatorOrigin + pixel * mercatorPerPixel;
     float growth = exp(mercator.y);
     float cosLat = 2 * growth / (growth * growth + 1);
     float sinLat = growth * cosLat - 1;
-    return sampleImage(float3(cosLat * getCosineAndSine(mercator.x), sinLat));
+    half4 color = sampleImage(float3(cosLat * getCosineAndSine(mercator.x), sinLat));
+    half3 dither = half3(ditherAmplitude * getNoise(pixel)) * color.a;
+    return half4(clamp(color.rgb + dither, 0, color.a), color.a);
 }`;
 
 // The inverse of projectLocation in camera.js, on a sphere of radius 1.

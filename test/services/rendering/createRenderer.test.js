@@ -124,6 +124,36 @@ describe("output", () => {
     });
 });
 
+describe("dither", () => {
+    const GRAY_LEVEL = 128;
+
+    const listOpaqueLevels = async () => {
+        const scan = await createScan({ color: "#808080" });
+        const image = await reprojectScan(scan, planFootprint(scan));
+        return listPoints(image)
+            .map(image.getPixel)
+            .filter(([, , , alpha]) => alpha === 255)
+            .flatMap((pixel) => pixel.slice(0, 3));
+    };
+
+    test("it changes a WebP file's channels by up to 2 levels", async () => {
+        const offsets = (await listOpaqueLevels()).map((level) => level - GRAY_LEVEL);
+
+        expect(new Set(offsets)).toEqual(new Set([-2, -1, 0, 1, 2]));
+    });
+
+    test("it keeps the mean brightness", async () => {
+        const levels = await listOpaqueLevels();
+
+        const meanLevel = levels.reduce((sum, level) => sum + level, 0) / levels.length;
+        expect(meanLevel).toBeCloseTo(GRAY_LEVEL, 1);
+    });
+
+    test("it is the same in every frame, so a loop does not flicker", async () => {
+        expect(await listOpaqueLevels()).toEqual(await listOpaqueLevels());
+    });
+});
+
 describe("bad input", () => {
     const reprojectBytes = async (sourceBytes) =>
         renderer.reprojectFrame({ ...(await createScan()), ...KANSAS, sourceBytes });
