@@ -1,45 +1,55 @@
 import { getPerimeter } from "../../utils/geometry/bounds.js";
+import { getScanAngles } from "../../utils/geometry/fixedGrid.js";
 import { FADE_START_ANGLE, getNadirAngle } from "../../utils/geometry/footprint.js";
 import { LAYERS } from "../../utils/layers.js";
-import { getSourcePosition } from "./sourceRegion.js";
 
 // Fractions of the source image's width
 const SECTOR_FEATHER = 0.015;
 const FULL_DISK_FEATHER = 0.006;
 
-/** Returns the shader's mask uniforms, in fractions of the source image. */
-export const getScanMask = ({ layer, extent }) => {
+/** Returns the unmasked rectangle, the logo's corner and a faded edge's width, in scan angles. */
+const getScanMask = ({ layer, extent }) => {
     const { sector, mask } = LAYERS[layer];
     const isFullDisk = sector === "fullDisk";
-    const feather = isFullDisk ? FULL_DISK_FEATHER : SECTOR_FEATHER;
-    const aspectRatio = (extent.right - extent.left) / (extent.top - extent.bottom);
+    const width = extent.right - extent.left;
+    const height = extent.top - extent.bottom;
+    const feather = width * (isFullDisk ? FULL_DISK_FEATHER : SECTOR_FEATHER);
 
     // A full disk reaches the image's edges, where the limb's fade already applies.
-    const inset = isFullDisk ? -feather : 0;
+    const outset = isFullDisk ? feather : 0;
     return {
-        unmaskedRect: [inset, inset, 1 - inset, 1 - mask.captionHeight],
-        logoCorner: [mask.logoWidth, 1 - mask.logoHeight],
-        feather: [feather, feather * aspectRatio]
+        left: extent.left - outset,
+        right: extent.right + outset,
+        top: extent.top + outset,
+        bottom: extent.bottom + height * mask.captionHeight,
+        logoRight: extent.left + width * mask.logoWidth,
+        logoTop: extent.bottom + height * mask.logoHeight,
+        feather
+    };
+};
+
+export const getMaskUniforms = (scan) => {
+    const { left, right, top, bottom, logoRight, logoTop, feather } = getScanMask(scan);
+    return {
+        maskCenter: [(left + right) / 2, (top + bottom) / 2],
+        maskHalfSize: [(right - left) / 2, (top - bottom) / 2],
+        logoCorner: [logoRight, logoTop],
+        edgeSlope: 1 / feather
     };
 };
 
 /** Returns true when no mask or fade reaches into `bounds`, so its image needs no alpha. */
-export const isScanOpaque = ({ layer, satellite, extent, bounds }) => {
-    const { unmaskedRect, logoCorner, feather } = getScanMask({ layer, extent });
-    const [left, top, right, bottom] = unmaskedRect;
-    const [featherX, featherY] = feather;
+export const isScanOpaque = ({ bounds, ...scan }) => {
+    const { left, right, top, bottom, logoRight, logoTop, feather } = getScanMask(scan);
     return getPerimeter(bounds).every((location) => {
-        if (getNadirAngle(location, satellite) > FADE_START_ANGLE) return false;
+        if (getNadirAngle(location, scan.satellite) > FADE_START_ANGLE) return false;
 
-        const [x, y] = getSourcePosition({ satellite, extent }, location);
+        const { x, y } = getScanAngles(location, scan.satellite);
 
         // A second feather's width allows for the logo's corner between two samples.
-        const isClearOfLogo =
-            x > logoCorner[0] + 2 * featherX || y < logoCorner[1] - 2 * featherY;
+        const isClearOfLogo = Math.max(x - logoRight, y - logoTop) > 2 * feather;
         return (
-            isClearOfLogo &&
-            Math.min(x - left, right - x) >= featherX &&
-            Math.min(y - top, bottom - y) >= featherY
+            isClearOfLogo && Math.min(x - left, right - x, top - y, y - bottom) >= feather
         );
     });
 };

@@ -9,15 +9,15 @@ import { toRadians } from "../../utils/geometry/math.js";
 // Each shader pairs an output projection, which turns a pixel into a surface normal, with
 // a sampler, which returns an image's color at that normal. A normal's z axis points
 // north, and its x axis through the equator at the image's central longitude.
+// `image` takes the coordinates of its pass's `imageRect`. Linear terms belong in a pass's
+// matrices and uniforms, because a shader repeats its work at every pixel.
 
 const SCAN_SAMPLER = `
 uniform shader image;
-uniform float2 imageSize;
-uniform float2 cropOrigin;   // in pixels; imageSize is the size before cropping
-uniform float4 extent;       // left, top, right and bottom scan angles
-uniform float4 unmaskedRect; // left, top, right and bottom, as fractions of the image
-uniform float2 logoCorner;   // the logo's top right corner, in the same units
-uniform float2 feather;      // the width of a faded edge, in the same units
+uniform float2 maskCenter;   // the unmasked rectangle, in scan angles
+uniform float2 maskHalfSize;
+uniform float2 logoCorner;   // the logo's top right corner
+uniform float edgeSlope;     // a faded edge's opacity per radian
 
 const float ORBIT_RADIUS = ${ORBIT_RADIUS};
 const float ECCENTRICITY_SQUARED = ${1 - (POLAR_RADIUS / EQUATORIAL_RADIUS) ** 2};
@@ -25,33 +25,32 @@ const float FADE_START = ${Math.cos(toRadians(FADE_START_ANGLE))};
 const float FADE_END = ${Math.cos(toRadians(FADE_END_ANGLE))};
 
 // A GPU's atan can be off by a source pixel. Tangents here are below 0.16, where this
-// series is exact to float precision.
+// series is within a hundredth of one.
 float2 getSmallAngles(float2 tangents) {
     float2 squares = tangents * tangents;
-    return tangents * (1 - squares * (1.0 / 3 - squares * (1.0 / 5 - squares / 7)));
+    return tangents * (1 - squares * (1.0 / 3 - squares * (1.0 / 5)));
 }
 
 float2 getScanAngles(float3 normal) {
     float3 point = normal * inversesqrt(1 - ECCENTRICITY_SQUARED * normal.z * normal.z);
     float2 meridian = float2(ORBIT_RADIUS - point.x, point.z * (1 - ECCENTRICITY_SQUARED));
-    return getSmallAngles(float2(point.y / length(meridian), meridian.y / meridian.x));
+    return getSmallAngles(
+        float2(point.y * inversesqrt(dot(meridian, meridian)), meridian.y / meridian.x));
 }
 
 half4 sampleImage(float3 normal) {
-    float2 position = (getScanAngles(normal) - extent.xy) / (extent.zw - extent.xy);
-    float2 edgeDistance = min(position - unmaskedRect.xy, unmaskedRect.zw - position);
-    float2 logoDistance = max((position - logoCorner) * float2(1, -1), 0);
-    float3 opacities = smoothstep(
-        0, 1, float3(edgeDistance / feather, length(logoDistance / feather)));
-    float opacity = opacities.x * opacities.y * opacities.z
-        * smoothstep(FADE_END, FADE_START, normal.x);
-    return image.eval(position * imageSize - cropOrigin) * half(opacity);
+    float2 angles = getScanAngles(normal);
+    float2 edgeDistance = maskHalfSize - abs(angles - maskCenter);
+    float logoDistance = max(angles.x - logoCorner.x, angles.y - logoCorner.y);
+    float4 ramps = saturate(float4(
+        float3(edgeDistance, logoDistance) * edgeSlope,
+        (normal.x - FADE_END) * (1 / (FADE_START - FADE_END))));
+    return image.eval(angles) * half(smoothstep(0, 1, ramps.x * ramps.y * ramps.z * ramps.w));
 }`;
 
 const MERCATOR_SAMPLER = `
 uniform shader image;
-uniform float2 imageSize;
-uniform float4 mercatorRect; // left, top, right and bottom, in radians
+uniform float4 imageRect; // left, top, right and bottom, in radians
 uniform float extendsToPoles;
 
 // x = 2 atan(t.x) and y = 2 atanh(t.y). The built-in atan and log can be off by several
@@ -71,10 +70,8 @@ float2 getMercator(float3 normal) {
 
 half4 sampleImage(float3 normal) {
     float2 mercator = getMercator(normal);
-    float2 position = (mercator - mercatorRect.xy) / (mercatorRect.zw - mercatorRect.xy);
-    float2 isInside = step(abs(position - 0.5), float2(0.5));
-    return image.eval(position * imageSize)
-        * half(max(isInside.x * isInside.y, extendsToPoles));
+    float2 isInside = step(imageRect.xw, mercator) * step(mercator, imageRect.zy);
+    return image.eval(mercator) * half(max(isInside.x * isInside.y, extendsToPoles));
 }`;
 
 const MERCATOR_OUTPUT = `
@@ -108,39 +105,23 @@ half4 main(float2 pixel) {
     return half4(clamp(color.rgb + dither, 0, color.a), color.a);
 }`;
 
-// The inverse of projectLocation in camera.js, on a sphere of radius 1.
+// The inverse of projectLocation in camera.js, on a sphere of radius 1. `offset` points
+// right and up from the view's center, and has a length of 1 at the horizon.
 const GLOBE_OUTPUT = `
-uniform float2 centerPixel;
-uniform float2 slopePerPixel;
-uniform float altitude;
-uniform float horizonRadius; // in pixels
-uniform float3 rightAxis;
-uniform float3 upAxis;
-uniform float3 outAxis;
+uniform float cameraDistance;  // from the sphere's center
+uniform float horizonDistance; // from the camera
+uniform float horizonRadius;   // in pixels
+uniform float3x3 axes;         // columns: right, up and toward the camera
 
-half4 main(float2 pixel) {
-    float2 slope = (pixel - centerPixel) * slopePerPixel;
-    float horizonSquared = altitude * (altitude + 2);
-    float discriminant = 1 - dot(slope, slope) * horizonSquared;
+half4 main(float2 offset) {
+    float discriminant = 1 - dot(offset, offset);
 
     // This form of the quadratic's root does not cancel when the camera is close.
-    float depth = horizonSquared / (altitude + 1 + sqrt(max(discriminant, 0)));
-    float3 normal = (rightAxis * slope.x + upAxis * slope.y) * depth
-        + outAxis * (altitude + 1 - depth);
-
-    float coverage = saturate(0.5 + 0.5 * discriminant * horizonRadius);
-    return coverage > 0 ? sampleImage(normal) * half(coverage) : half4(0);
+    float scale = horizonDistance / (cameraDistance + sqrt(max(discriminant, 0)));
+    float3 normal = axes * float3(offset * scale, cameraDistance - horizonDistance * scale);
+    return sampleImage(normal) * half(saturate(0.5 + 0.5 * discriminant * horizonRadius));
 }`;
 
 export const SCAN_TO_MERCATOR = SCAN_SAMPLER + MERCATOR_OUTPUT;
 export const SCAN_TO_GLOBE = SCAN_SAMPLER + GLOBE_OUTPUT;
 export const MERCATOR_TO_GLOBE = MERCATOR_SAMPLER + GLOBE_OUTPUT;
-
-export const STRETCH_TO_OUTPUT = `
-uniform shader image;
-uniform float2 imageSize;
-uniform float2 outputSize;
-
-half4 main(float2 pixel) {
-    return image.eval(pixel * imageSize / outputSize);
-}`;

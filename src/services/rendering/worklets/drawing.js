@@ -31,46 +31,69 @@ const cropImage = (Skia, track, image, region) => {
     return { image: track(surface.makeImageSnapshot()), origin: [left, top] };
 };
 
-export const drawPass = (graphics, canvas, pass) => {
+/** Returns a shader that samples the pass's image in the coordinates of `imageRect`. */
+const createImageShader = (graphics, track, { bytes, imageRect, region, drawnWidth }) => {
     "worklet";
     const { Skia, FilterMode, MipmapMode, TileMode } = graphics;
+    const image = track(
+        Skia.Image.MakeImageFromEncoded(track(Skia.Data.fromBytes(bytes)))
+    );
+    if (!image) throw new Error(`Cannot decode an image of ${bytes.length} bytes`);
+
+    const crop = region
+        ? cropImage(Skia, track, image, region)
+        : { image, origin: [0, 0] };
+    const [left, top, right, bottom] = imageRect;
+    const scaleX = (right - left) / image.width();
+    const scaleY = (bottom - top) / image.height();
+    const cropLeft = left + crop.origin[0] * scaleX;
+    const cropTop = top + crop.origin[1] * scaleY;
+    const needsMipmaps =
+        drawnWidth && image.width() > MAX_BILINEAR_REDUCTION * drawnWidth;
+    return track(
+        crop.image.makeShaderOptions(
+            TileMode.Clamp,
+            TileMode.Clamp,
+            FilterMode.Linear,
+            needsMipmaps ? MipmapMode.Linear : MipmapMode.None,
+            track(Skia.Matrix([scaleX, 0, cropLeft, 0, scaleY, cropTop, 0, 0, 1]))
+        )
+    );
+};
+
+const createRuntimeShader = (
+    { Skia },
+    track,
+    { sksl, uniforms, matrix },
+    imageShader
+) => {
+    "worklet";
+    const effect = track(Skia.RuntimeEffect.Make(sksl));
+    const values = Array.from(
+        { length: effect.getUniformCount() },
+        (_, index) => uniforms[effect.getUniformName(index)]
+    ).flat();
+    return track(
+        effect.makeShaderWithChildren(
+            values,
+            [imageShader],
+            matrix && track(Skia.Matrix(matrix))
+        )
+    );
+};
+
+export const drawPass = (graphics, canvas, pass) => {
+    "worklet";
     runWithDisposal((track) => {
-        const data = track(Skia.Data.fromBytes(pass.bytes));
-        const image = track(Skia.Image.MakeImageFromEncoded(data));
-        if (!image) {
-            throw new Error(`Cannot decode an image of ${pass.bytes.length} bytes`);
-        }
-
-        const crop = pass.region
-            ? cropImage(Skia, track, image, pass.region)
-            : { image, origin: [0, 0] };
-        const needsMipmaps =
-            pass.drawnWidth !== null &&
-            image.width() > MAX_BILINEAR_REDUCTION * pass.drawnWidth;
-        const imageShader = track(
-            crop.image.makeShaderOptions(
-                TileMode.Clamp,
-                TileMode.Clamp,
-                FilterMode.Linear,
-                needsMipmaps ? MipmapMode.Linear : MipmapMode.None
-            )
-        );
-
-        const effect = track(Skia.RuntimeEffect.Make(pass.sksl));
-        const uniforms = {
-            ...pass.uniforms,
-            cropOrigin: crop.origin,
-            imageSize: [image.width(), image.height()]
-        };
-        const values = Array.from(
-            { length: effect.getUniformCount() },
-            (_, index) => uniforms[effect.getUniformName(index)]
-        ).flat();
-
-        const paint = track(Skia.Paint());
+        const imageShader = createImageShader(graphics, track, pass);
+        const paint = track(graphics.Skia.Paint());
         paint.setAntiAlias(false);
         paint.setAlphaf(pass.opacity);
-        paint.setShader(track(effect.makeShaderWithChildren(values, [imageShader])));
+        paint.setShader(
+            pass.shader
+                ? createRuntimeShader(graphics, track, pass.shader, imageShader)
+                : imageShader
+        );
         canvas.drawRect(pass.rect, paint);
     });
 };
