@@ -24,16 +24,24 @@ const usePlayback = (isEnabled) => {
     useEffect(() => {
         if (!isMoving) return;
         let timer;
+        let animationFrameId;
+        // A timer alone would step past frames that a busy display has not drawn yet.
+        const requestStep = () => {
+            animationFrameId = requestAnimationFrame(showNextFrame);
+        };
         const showNextFrame = () => {
             store.dispatch(advanceFrame());
             const isNewest = store.getState().playback.scanTime === null;
             timer = setTimeout(
-                showNextFrame,
+                requestStep,
                 isNewest ? NEWEST_FRAME_DURATION_MS : FRAME_DURATION_MS
             );
         };
-        timer = setTimeout(showNextFrame, FRAME_DURATION_MS);
-        return () => clearTimeout(timer);
+        requestStep();
+        return () => {
+            clearTimeout(timer);
+            cancelAnimationFrame(animationFrameId);
+        };
     }, [store, isMoving]);
 
     return isMoving;
