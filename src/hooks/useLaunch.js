@@ -17,7 +17,7 @@ const FONT_FILES = {
 /** Starts the app's services. Returns true once the first screen can be shown. */
 const useLaunch = () => {
     const store = useStore();
-    const { frameRenderer, networkMonitor, storage } = useServices();
+    const { frameLoader, frameRenderer, networkMonitor, storage } = useServices();
     const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
     const [isRestored, setIsRestored] = useState(false);
 
@@ -28,8 +28,9 @@ const useLaunch = () => {
     useEffect(() => {
         if (!isRestored) return;
         store.dispatch(removeExportFiles());
+        frameLoader.warmUp();
         frameRenderer.warmUp();
-    }, [store, frameRenderer, isRestored]);
+    }, [store, frameLoader, frameRenderer, isRestored]);
 
     useEffect(
         () =>

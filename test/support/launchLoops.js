@@ -16,11 +16,14 @@ import { renderWithStore } from "./renderWithStore";
 
 const LOADING_DURATION_MS = 15000;
 
-/** The parts that outlive the app: the feed, the disk and the key-value storage. */
+/** The parts that outlive the app: the feed, the disk, the renderer and the key-value storage. */
 export const createDevice = () => {
     const feed = createStubFeed();
     const fileSystem = createFakeFileSystem({ fetchResponse: feed.fetchResponse });
-    return { feed, fileSystem, storage: createTestServices().storage };
+    const frameRenderer = {
+        reprojectFrame: async () => ({ bytes: PNG_BYTES, extension: "png" })
+    };
+    return { feed, fileSystem, frameRenderer, storage: createTestServices().storage };
 };
 
 const LoopLoader = ({ isEnabled }) => {
@@ -32,12 +35,10 @@ const LoopLoader = ({ isEnabled }) => {
 export const launchLoops = async ({
     device = createDevice(),
     actions = [],
-    element
+    element,
+    loadingDurationMs = LOADING_DURATION_MS
 } = {}) => {
-    const { feed, fileSystem, storage } = device;
-    const frameRenderer = {
-        reprojectFrame: async () => ({ bytes: PNG_BYTES, extension: "png" })
-    };
+    const { feed, fileSystem, frameRenderer, storage } = device;
     const services = createTestServices({
         imageryService: feed.imageryService,
         frameLoader: createFrameLoader({ fileSystem, frameRenderer }),
@@ -60,7 +61,7 @@ export const launchLoops = async ({
         services,
         actions: [mapResized({ width: 390, height: 844, pixelRatio: 3 }), ...actions]
     });
-    await advanceTime(LOADING_DURATION_MS);
+    await advanceTime(loadingDurationMs);
 
     return {
         ...device,

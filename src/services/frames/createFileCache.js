@@ -13,6 +13,7 @@ export const createFileCache = ({ fileSystem, directory, maxByteCount }) => {
     let indexPromise = null;
 
     const readIndex = async () => {
+        await fileSystem.makeDirectory(directory);
         const files = await fileSystem.listFiles(directory);
         files.sort((first, second) => first.modifiedAt - second.modifiedAt);
         for (const { name, uri, byteCount } of files) {
@@ -87,5 +88,5 @@ export const createFileCache = ({ fileSystem, directory, maxByteCount }) => {
         retainedUris = new Set(uris);
     };
 
-    return { findFile, addFile, removeFile, retainFiles };
+    return { waitForIndex, findFile, addFile, removeFile, retainFiles };
 };

@@ -6,8 +6,8 @@ import { throwIfAborted } from "../../utils/abort.js";
 import { createFileCache } from "./createFileCache.js";
 import { downloadImage, getSourceExtension } from "./downloadImage.js";
 
-// A second download fills the link while the first waits for its response.
-const DOWNLOAD_CONCURRENCY = 2;
+// The others fill the link while one download waits for its response or stalls.
+const DOWNLOAD_CONCURRENCY = 3;
 
 // Each zoom writes a loop of reprojections. In one cache they would evict the sources,
 // which take a download to replace.
@@ -106,6 +106,13 @@ export const createFrameLoader = ({ fileSystem, frameRenderer }) => {
         return { ...plan, url: source.url, localPath, sourcePath };
     };
 
+    /** Reads both caches' directories ahead of the first frame, which reports any error. */
+    const warmUp = () =>
+        Promise.allSettled([
+            sourceCache.waitForIndex(),
+            reprojectionCache.waitForIndex()
+        ]);
+
     const retainFiles = (uris) => {
         sourceCache.retainFiles(uris);
         reprojectionCache.retainFiles(uris);
@@ -116,6 +123,7 @@ export const createFrameLoader = ({ fileSystem, frameRenderer }) => {
         loadSourceFile,
         copySourceFile,
         loadFrameImage,
-        retainFiles
+        retainFiles,
+        warmUp
     };
 };

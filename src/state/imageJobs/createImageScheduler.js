@@ -6,8 +6,8 @@ import { selectPausedFrameJobs } from "./pausedFrameJobs";
 import { selectRadarJobs } from "./radarJobs";
 import { selectSurroundingsJobs } from "./surroundingsJobs";
 
-// Enough to keep two downloads and the renderer busy.
-const MAX_RUNNING_JOB_COUNT = 3;
+// Three downloads, one reprojection and one mount, so that the link never waits.
+const MAX_RUNNING_JOB_COUNT = 5;
 
 // A job is `{ id, run(context), failureAction }`. Success and failure both change the
 // state so that the job is no longer selected.

@@ -3,6 +3,7 @@ import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import env from "@/env";
 import { selectView } from "@/state/reducers/globeReducer";
 import {
+    frameDownloaded,
     frameExtentResolved,
     frameFailed,
     frameLoaded,
@@ -13,7 +14,7 @@ import { isLoaded } from "@/utils/frameList";
 import { planImage } from "@/utils/geometry/imagePlan";
 import { LAYERS } from "@/utils/layers";
 
-import { createPlanRequest, isImageSufficient, loadImage, planSource } from "./planning";
+import { createPlanRequest, isImageSufficient, planSource } from "./planning";
 
 const PREVIEW_PIXEL_COUNT = 0.3e6;
 
@@ -43,17 +44,28 @@ const isImageRequired = weakMapMemoize(
         )
 );
 
-const loadLoopImage = async ({ frame, isUrgent, getState, services, signal }) => {
+const loadLoopImage = async ({
+    frame,
+    isUrgent,
+    onDownload,
+    getState,
+    services,
+    signal
+}) => {
+    const { frameLoader } = services;
     const view = selectView(getState());
-    const request = createLoopRequest(frame, view, getState().loops.loopLength);
+    const loopPlan = planSource(
+        createLoopRequest(frame, view, getState().loops.loopLength)
+    );
     const isSmallSizeFaster =
-        isUrgent &&
-        !(await services.frameLoader.hasSourceFile(planSource(request).source));
-    return loadImage({
-        request: isSmallSizeFaster ? createPreviewRequest(frame, view) : request,
-        services,
-        signal
-    });
+        isUrgent && !(await frameLoader.hasSourceFile(loopPlan.source));
+    const { plan, source } = isSmallSizeFaster
+        ? planSource(createPreviewRequest(frame, view))
+        : loopPlan;
+
+    await frameLoader.loadSourceFile({ source, signal });
+    onDownload();
+    return frameLoader.loadFrameImage({ frame, source, plan, signal });
 };
 
 /** Draws a frame from the largest size that is already on disk. */
@@ -92,14 +104,18 @@ const createFrameJob = (listedFrame, isUrgent) => {
             frame = { ...frame, extent };
         }
 
+        const onDownload = () => isUrgent && dispatch(frameDownloaded(target));
         let hasFailed = false;
-        const image = await loadLoopImage({ ...context, frame, isUrgent }).catch(
-            (error) => {
-                if (isLoaded(frame) || signal.aborted) throw error;
-                hasFailed = true;
-                return loadSavedImage({ ...context, frame });
-            }
-        );
+        const image = await loadLoopImage({
+            ...context,
+            frame,
+            isUrgent,
+            onDownload
+        }).catch((error) => {
+            if (isLoaded(frame) || signal.aborted) throw error;
+            hasFailed = true;
+            return loadSavedImage({ ...context, frame });
+        });
         await mountImage({ ...image, role: "loop" }, (mountedImage) =>
             frameLoaded({ ...target, image: mountedImage, hasFailed })
         );
@@ -112,16 +128,17 @@ const createFrameJob = (listedFrame, isUrgent) => {
 export const selectFrameJobs = createSelector(
     [selectFrames, selectView, (state) => state.loops.loopLength],
     (frames, view, loopLength) => {
-        const loadedCount = frames.filter(isLoaded).length;
+        const downloadedCount = frames.filter(
+            (frame) => frame.isDownloaded || isLoaded(frame)
+        ).length;
         const requiredFrames = frames
             .filter((frame) => isImageRequired(frame, view, loopLength))
             .reverse();
 
-        // Until playback can start, missing frames load in a small size: the first with
-        // the whole link to itself, and the second beside one other job.
-        if (loadedCount < 2) {
+        // The two frames that playback needs download first, in turn and in a small size.
+        if (downloadedCount < 2) {
             return requiredFrames
-                .slice(0, loadedCount + 1)
+                .slice(0, downloadedCount + 1)
                 .map((frame) => createFrameJob(frame, !isLoaded(frame)));
         }
         return requiredFrames.map((frame) => createFrameJob(frame, false));

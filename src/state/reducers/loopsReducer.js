@@ -29,7 +29,12 @@ const findFrame = (state, { key, scanTime }) =>
 const getActiveKeys = (state) => [state.satelliteKey, state.radarKey].filter(Boolean);
 
 const unloadFrame = (frame) =>
-    Object.assign(frame, { status: "pending", localPath: null, hasFailed: false });
+    Object.assign(frame, {
+        status: "pending",
+        localPath: null,
+        isDownloaded: false,
+        hasFailed: false
+    });
 
 const clearFrameFailures = (loop) =>
     loop.frames.forEach((frame) => {
@@ -127,6 +132,10 @@ const slice = createSlice({
             const frame = findFrame(state, payload);
             if (frame) frame.extent = payload.extent;
         },
+        frameDownloaded(state, { payload }) {
+            const frame = findFrame(state, payload);
+            if (frame) frame.isDownloaded = true;
+        },
         /** `hasFailed` is true for a fallback image, which the next poll tries to improve. */
         frameLoaded(state, { payload: { key, scanTime, image, hasFailed = false } }) {
             const frame = findFrame(state, { key, scanTime });
@@ -141,6 +150,7 @@ const slice = createSlice({
             const frame = findFrame(state, payload);
             if (!frame) return;
             frame.hasFailed = true;
+            frame.isDownloaded = false;
             if (frame.status === "pending") frame.status = "failed";
         },
         radarFramesReleased(state, { payload: scanTimes }) {
@@ -173,6 +183,7 @@ export const {
     pollFailed,
     retryRequested,
     frameExtentResolved,
+    frameDownloaded,
     frameLoaded,
     frameFailed,
     radarFramesReleased,

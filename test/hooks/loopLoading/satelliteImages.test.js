@@ -13,6 +13,7 @@ import { MINUTE_MS } from "@/utils/durations";
 import { getFootprintBounds } from "@/utils/geometry/footprint";
 import { getMesoscaleExtent } from "@/utils/layers";
 
+import { waitForAbort } from "../../support/createStubFeed";
 import { advanceTime, installFakeClock } from "../../support/fakeClock";
 import { createDevice, launchLoops } from "../../support/launchLoops";
 
@@ -41,6 +42,24 @@ test("the second frame is small too, so that the loop moves early", async () => 
     expect(app.feed.downloadedUrls.slice(1, 3)).toContain(
         "stub://conus/east/2026-10-07T17:55:00.000Z/625"
     );
+});
+
+test("the first frame has the link to itself", async () => {
+    const device = createDevice();
+    device.feed.overrideDownload = (url, signal) => waitForAbort(signal);
+
+    const app = await launchLoops({ device, loadingDurationMs: 1000 });
+
+    expect(app.feed.downloadedUrls).toHaveLength(1);
+});
+
+test("later frames download while the first is being reprojected", async () => {
+    const device = createDevice();
+    device.frameRenderer.reprojectFrame = () => new Promise(() => {});
+
+    const app = await launchLoops({ device });
+
+    expect(app.feed.downloadedUrls).toHaveLength(5);
 });
 
 test("the older frames load from newest to oldest", async () => {

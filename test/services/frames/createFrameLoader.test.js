@@ -165,3 +165,23 @@ describe("the idle timeout", () => {
         expect(signal.aborted).toBe(false);
     });
 });
+
+test("after warmUp, the first frame lists no directory", async () => {
+    const { loader, fileSystem } = createLoader();
+    await loader.warmUp();
+    const listFiles = jest.spyOn(fileSystem, "listFiles");
+
+    await loader.loadFrameImage(imageRequest);
+
+    expect(listFiles).not.toHaveBeenCalled();
+});
+
+test("a failed warmUp does not affect the first frame", async () => {
+    const { loader, fileSystem } = createLoader();
+    fileSystem.failNextCall("listFiles");
+    await loader.warmUp();
+
+    const { localPath } = await loader.loadFrameImage(imageRequest);
+
+    expect(await fileSystem.exists(localPath)).toBe(true);
+});
