@@ -145,3 +145,12 @@ test("coverage on regular", async () => {
     await waitForImagery(app, "east_full");
     await app.capture("globe-full-disk");
 });
+
+test("radar of one region on small", async () => {
+    const app = await openDevice("small");
+    await moveCamera(app, { lat: 32, lon: -88, zoom: 1.5 });
+    await turnRadarOn(app);
+    await waitForImagery(app);
+    await app.waitForText(/Lower\s48\sonly/);
+    await app.capture("globe-radar-one-region");
+});

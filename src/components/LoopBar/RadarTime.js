@@ -16,6 +16,8 @@ import LoopBarText from "./LoopBarText";
 
 const UPDATE_INTERVAL_MS = 10000;
 
+const preventLineBreaks = (text) => text.replaceAll(" ", "\u00a0");
+
 const selectRadarLabel = (state, now) => {
     const loop = selectRadarLoop(state);
     if (!loop) return null;
@@ -27,7 +29,7 @@ const selectRadarLabel = (state, now) => {
         const isDelayed = isLoopDelayed(loop, now);
         const parts = [
             formatRadarTime(radarFrame.scanTime, frameTime),
-            regionName && `${regionName} only`,
+            regionName && preventLineBreaks(`${regionName} only`),
             isDelayed && "delayed"
         ];
         return { text: parts.filter(Boolean).join(" · "), isCaution: isDelayed };
