@@ -6,7 +6,7 @@ import { throwIfAborted } from "../../utils/abort.js";
 import { createFileCache } from "./createFileCache.js";
 import { downloadImage, getSourceExtension } from "./downloadImage.js";
 
-// The others fill the link while one download waits for its response or stalls.
+// While one download waits for its response or stalls, the other two use the link.
 const DOWNLOAD_CONCURRENCY = 3;
 
 // Each zoom writes a loop of reprojections. In one cache they would evict the sources,

@@ -7,7 +7,7 @@ import { selectRadarJobs } from "./radarJobs";
 import { selectSurroundingsJobs } from "./surroundingsJobs";
 
 // Three downloads, one reprojection and one mount, so that the link never waits.
-const MAX_RUNNING_JOB_COUNT = 5;
+export const MAX_RUNNING_JOB_COUNT = 5;
 
 // A job is `{ id, run(context), failureAction }`. Success and failure both change the
 // state so that the job is no longer selected.

@@ -10,6 +10,7 @@ import {
     getLoopKey
 } from "@/state/reducers/loopsReducer";
 import { selectFrames } from "@/state/selectors/loopSelectors";
+import { throwIfAborted } from "@/utils/abort";
 import { isLoaded } from "@/utils/frameList";
 import { planImage } from "@/utils/geometry/imagePlan";
 import { LAYERS } from "@/utils/layers";
@@ -64,6 +65,7 @@ const loadLoopImage = async ({
         : loopPlan;
 
     await frameLoader.loadSourceFile({ source, signal });
+    throwIfAborted(signal);
     onDownload();
     return frameLoader.loadFrameImage({ frame, source, plan, signal });
 };
@@ -141,6 +143,9 @@ export const selectFrameJobs = createSelector(
                 .slice(0, downloadedCount + 1)
                 .map((frame) => createFrameJob(frame, !isLoaded(frame)));
         }
-        return requiredFrames.map((frame) => createFrameJob(frame, false));
+        // An aborted job's small size is still on disk.
+        return requiredFrames.map((frame) =>
+            createFrameJob(frame, frame.isDownloaded && !isLoaded(frame))
+        );
     }
 );

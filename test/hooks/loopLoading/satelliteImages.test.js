@@ -1,4 +1,5 @@
 import env from "@/env";
+import { MAX_RUNNING_JOB_COUNT } from "@/state/imageJobs/createImageScheduler";
 import { cameraStopped, layerSelected } from "@/state/reducers/globeReducer";
 import { radarToggled } from "@/state/reducers/loopsReducer";
 import { playbackPaused, playbackStarted } from "@/state/reducers/playbackReducer";
@@ -9,6 +10,7 @@ import {
 } from "@/state/selectors/imageSelectors";
 import { selectFrames, selectLoadedFrames } from "@/state/selectors/loopSelectors";
 import { scrubByStep } from "@/state/thunks/playbackThunks";
+import { waitForDelay } from "@/utils/abort";
 import { MINUTE_MS } from "@/utils/durations";
 import { getFootprintBounds } from "@/utils/geometry/footprint";
 import { getMesoscaleExtent } from "@/utils/layers";
@@ -44,7 +46,7 @@ test("the second frame is small too, so that the loop moves early", async () => 
     );
 });
 
-test("the first frame has the link to itself", async () => {
+test("only the first frame downloads until it completes", async () => {
     const device = createDevice();
     device.feed.overrideDownload = (url, signal) => waitForAbort(signal);
 
@@ -59,7 +61,26 @@ test("later frames download while the first is being reprojected", async () => {
 
     const app = await launchLoops({ device });
 
-    expect(app.feed.downloadedUrls).toHaveLength(5);
+    expect(app.feed.downloadedUrls).toHaveLength(MAX_RUNNING_JOB_COUNT);
+});
+
+test("an interrupted start shows the small size that it has downloaded", async () => {
+    const device = createDevice();
+    device.feed.overrideDownload = (url, signal) =>
+        url.endsWith("/625") ? undefined : waitForAbort(signal);
+    const { reprojectFrame } = device.frameRenderer;
+    device.frameRenderer.reprojectFrame = async () => {
+        await waitForDelay(2000);
+        return reprojectFrame();
+    };
+    const app = await launchLoops({ device, loadingDurationMs: 1000 });
+
+    app.setIsEnabled(false);
+    await advanceTime(2000);
+    app.setIsEnabled(true);
+    await advanceTime(2000);
+
+    expect(app.select(selectLoadedFrames).map(getSourceWidth)).toEqual([625]);
 });
 
 test("the older frames load from newest to oldest", async () => {
