@@ -25,7 +25,7 @@ const float FADE_START = ${Math.cos(toRadians(FADE_START_ANGLE))};
 const float FADE_END = ${Math.cos(toRadians(FADE_END_ANGLE))};
 
 // A GPU's atan can be off by a source pixel. Tangents here are below 0.16, where this
-// series is within a hundredth of one.
+// series is within 0.01 source pixel.
 float2 getSmallAngles(float2 tangents) {
     float2 squares = tangents * tangents;
     return tangents * (1 - squares * (1.0 / 3 - squares * (1.0 / 5)));

@@ -125,32 +125,36 @@ describe("output", () => {
 });
 
 describe("dither", () => {
-    const GRAY_LEVEL = 128;
-
-    const listOpaqueLevels = async () => {
-        const scan = await createScan({ color: "#808080" });
+    /** Returns how far each opaque channel of a gray scan's WebP file is from `level`. */
+    const listOffsets = async (level) => {
+        const scan = await createScan({ color: `rgb(${level},${level},${level})` });
         const image = await reprojectScan(scan, planFootprint(scan));
         return listPoints(image)
             .map(image.getPixel)
             .filter(([, , , alpha]) => alpha === 255)
-            .flatMap((pixel) => pixel.slice(0, 3));
+            .flatMap((pixel) => pixel.slice(0, 3))
+            .map((value) => value - level);
     };
 
-    test("it changes a WebP file's channels by up to 2 levels", async () => {
-        const offsets = (await listOpaqueLevels()).map((level) => level - GRAY_LEVEL);
+    const getMean = (values) =>
+        values.reduce((sum, value) => sum + value) / values.length;
 
-        expect(new Set(offsets)).toEqual(new Set([-2, -1, 0, 1, 2]));
+    test("it changes a channel by up to 2 levels", async () => {
+        expect(new Set(await listOffsets(128))).toEqual(new Set([-2, -1, 0, 1, 2]));
     });
 
     test("it keeps the mean brightness", async () => {
-        const levels = await listOpaqueLevels();
-
-        const meanLevel = levels.reduce((sum, level) => sum + level, 0) / levels.length;
-        expect(meanLevel).toBeCloseTo(GRAY_LEVEL, 1);
+        expect(getMean(await listOffsets(128))).toBeCloseTo(0, 1);
     });
 
-    test("it is the same in every frame, so a loop does not flicker", async () => {
-        expect(await listOpaqueLevels()).toEqual(await listOpaqueLevels());
+    test("it is the same in different scans, so a loop does not flicker", async () => {
+        const darkOffsets = await listOffsets(64);
+        const lightOffsets = await listOffsets(192);
+
+        const differences = darkOffsets.map((offset, index) =>
+            Math.abs(offset - lightOffsets[index])
+        );
+        expect(getMean(differences)).toBeCloseTo(0, 1);
     });
 });
 
